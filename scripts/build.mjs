@@ -1,0 +1,3 @@
+import { build } from './tasks.mjs';
+
+build(process.argv.slice(2));
