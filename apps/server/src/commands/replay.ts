@@ -1,0 +1,4 @@
+// HANDOVER
+import { Command } from 'commander';
+
+export const replayCommand = new Command('replay');

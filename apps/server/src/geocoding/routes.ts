@@ -1,0 +1,4 @@
+// HANDOVER
+import type { Routes } from '../http/api';
+
+export const geocodingRoutes: Routes = () => {};
