@@ -1,0 +1,36 @@
+import { validate } from '@mapbox/mapbox-gl-style-spec';
+import { type StyleSpecification, validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { describe, expect, it } from 'vitest';
+import { type BasemapOptions, basemapStyle, basemapUrls, mapText } from '.';
+
+const OPTIONS: BasemapOptions = {
+  theme: 'light',
+  language: 'ja',
+  ...basemapUrls('https://guide.example/map'),
+  city: { bounds: [139, 35, 140, 36], attribution: ['© OpenStreetMap contributors'] },
+};
+
+describe('basemapStyle', () => {
+  it.each([
+    ['light', 'ja'],
+    ['light', 'en'],
+    ['dark', 'ja'],
+    ['dark', 'en'],
+  ] as const)('is valid for Mapbox and for MapLibre: %s, %s', (theme, language) => {
+    const style = basemapStyle({ ...OPTIONS, theme, language });
+    expect(validate(JSON.stringify(style))).toEqual([]);
+    expect(validateStyleMin(style as StyleSpecification)).toEqual([]);
+  });
+
+  it("credits the city's sources, as text", () => {
+    const city = { ...OPTIONS.city, attribution: ['© OpenStreetMap contributors', '<img src=x>'] };
+    expect(basemapStyle({ ...OPTIONS, city }).sources.city?.attribution).toBe(
+      '© OpenStreetMap contributors | &#60;img src=x&#62;',
+    );
+  });
+});
+
+it('turns a name into characters that the map has glyphs for', () => {
+  expect(mapText('ＣＡＦＥ ﾗｰﾒﾝ１丁目 🍜')).toBe('CAFE ラーメン1丁目');
+  expect(mapText('𠮷田屋')).toBe('𠮷田屋');
+});
