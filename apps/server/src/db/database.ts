@@ -1,19 +1,60 @@
-// HANDOVER
 import { join } from 'node:path';
 import type { City } from '@city-guide/core/wire';
-import { Kysely, SqliteDialect } from 'kysely';
-import Sqlite from 'libsql';
+import { Kysely } from 'kysely';
+import { CommandError } from '../errors';
+import { claimMeta, readMeta, writeMeta } from './meta';
+import { migrate } from './migrate';
+import { postgresDialect } from './postgres';
+import type { Database, Tables } from './schema';
+import { sqliteDialect } from './sqlite';
 
-export type Database = Kysely<object>;
+export type { Database } from './schema';
 
-export async function openDatabase({
-  dataDir,
-}: {
+export interface DatabaseOptions {
   dataDir: string;
+  /** A PostgreSQL address. Without one, the database is a SQLite file in `dataDir`. */
   url?: string;
   city: City;
-}): Promise<Database> {
-  return new Kysely({
-    dialect: new SqliteDialect({ database: new Sqlite(join(dataDir, 'city.db')) as never }),
-  });
+}
+
+export const sqlitePath = (dataDir: string): string => join(dataDir, 'city.db');
+
+export const connectSqlite = (path: string): Database => new Kysely<Tables>({ dialect: sqliteDialect(path) });
+
+function connectPostgres(url: string): Database {
+  if (!/^postgres(ql)?:\/\//.test(url))
+    throw new CommandError(
+      'DATABASE_URL must start with postgres://. Correct it, or unset it to use SQLite.',
+    );
+  return new Kysely<Tables>({ dialect: postgresDialect(url) });
+}
+
+async function claimForCity(db: Database, city: City): Promise<void> {
+  const name = city.name.en ?? city.name.ja;
+  await claimMeta(db, 'city', city.id);
+  if ((await readMeta(db, 'city')) !== city.id) {
+    throw new CommandError(
+      `This database belongs to ${await readMeta(db, 'city_name')}, not to ${name}. Give each city its own --data folder or DATABASE_URL.`,
+    );
+  }
+  await writeMeta(db, 'city_name', name);
+}
+
+/** Opens a city's database, and creates or migrates it as needed. */
+export async function openDatabase({ dataDir, url, city }: DatabaseOptions): Promise<Database> {
+  const db = url ? connectPostgres(url) : connectSqlite(sqlitePath(dataDir));
+  try {
+    await migrate(db);
+    await claimForCity(db, city);
+    return db;
+  } catch (error) {
+    await db.destroy();
+    if (error instanceof CommandError) throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new CommandError(
+      url
+        ? `Cannot open the PostgreSQL database (${message || code}). Check DATABASE_URL, and that the database is running.`
+        : `Cannot open ${sqlitePath(dataDir)} (${message}). Check that it is writable; if it is damaged, move it away and restore a backup.`,
+    );
+  }
 }

@@ -1,3 +1,4 @@
+export * from './account';
 export * from './city';
 export * from './content';
 export * from './fields';

@@ -1,0 +1,100 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { ContentItem, ContentKind, ParkingProgram } from '@city-guide/core/wire';
+import { type Position, toCursor } from '../db/cursor';
+import type { Database, Tables } from '../db/schema';
+import { PARKING_PROGRAM_ID } from './store';
+
+type Row = Tables['content'];
+const PAGE_ROWS = 1000;
+
+/** An item as editors see it, draft or not. */
+export interface StoredContent<Item> {
+  item: Item;
+  draft: boolean;
+  revision: number;
+  source?: string;
+  sourceKey?: string;
+}
+
+export interface ContentFilter {
+  source?: string;
+  /** Only items saved after this revision. */
+  after?: number;
+}
+
+function selectStored(db: Database, kind: Row['kind']) {
+  return db
+    .selectFrom('content')
+    .select(['id', 'data', 'draft', 'revision', 'source', 'source_key'])
+    .where('kind', '=', kind)
+    .where('data', 'is not', null);
+}
+
+function toStored<Item>(
+  row: Pick<Row, 'data' | 'draft' | 'revision' | 'source' | 'source_key'>,
+): StoredContent<Item> {
+  return {
+    item: JSON.parse(row.data!) as Item,
+    draft: row.draft === 1,
+    revision: row.revision,
+    source: row.source ?? undefined,
+    sourceKey: row.source_key ?? undefined,
+  };
+}
+
+async function findStored<Item>(
+  db: Database,
+  kind: Row['kind'],
+  id: string,
+): Promise<StoredContent<Item> | undefined> {
+  const row = await selectStored(db, kind).where('id', '=', id).executeTakeFirst();
+  return row && toStored(row);
+}
+
+/** Reads a query that is ordered by id a page at a time, and lets other requests in between. */
+export async function* inPages<Item extends { id: string }>(
+  readPage: (afterId: string, limit: number) => Promise<Item[]>,
+): AsyncGenerator<Item[]> {
+  for (let afterId = ''; ; await nextTurn()) {
+    const page = await readPage(afterId, PAGE_ROWS);
+    yield page;
+    if (page.length < PAGE_ROWS) return;
+    afterId = page.at(-1)!.id;
+  }
+}
+
+/** Every item of a kind that is not deleted, by id. */
+export async function listContent<Kind extends ContentKind>(
+  db: Database,
+  kind: Kind,
+  { source, after }: ContentFilter = {},
+): Promise<StoredContent<ContentItem<Kind>>[]> {
+  let query = selectStored(db, kind).orderBy('id');
+  if (source !== undefined) query = query.where('source', '=', source);
+  if (after !== undefined) query = query.where('revision', '>', after);
+  const items: StoredContent<ContentItem<Kind>>[] = [];
+  for await (const page of inPages((id, limit) => query.where('id', '>', id).limit(limit).execute()))
+    items.push(...page.map(toStored<ContentItem<Kind>>));
+  return items;
+}
+
+export function findContent<Kind extends ContentKind>(
+  db: Database,
+  kind: Kind,
+  id: string,
+): Promise<StoredContent<ContentItem<Kind>> | undefined> {
+  return findStored(db, kind, id);
+}
+
+export function findParkingProgram(db: Database): Promise<StoredContent<ParkingProgram> | undefined> {
+  return findStored(db, 'parkingProgram', PARKING_PROGRAM_ID);
+}
+
+export function readPosition(db: Database): Promise<Position> {
+  return db.selectFrom('feed').select(['epoch', 'counter']).executeTakeFirstOrThrow();
+}
+
+/** Changes whenever any content does, whichever process wrote it: a key for caches. */
+export async function contentVersion(db: Database): Promise<string> {
+  return toCursor(await readPosition(db));
+}

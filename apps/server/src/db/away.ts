@@ -1,0 +1,15 @@
+import { isSqliteBusy } from './sqliteHandle';
+
+/** Network errors, then PostgreSQL's for a lost connection, shutdown, start-up and too many clients. */
+const AWAY_CODE =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|08...|57P0[123]|53300|25P03)$/;
+/** pg gives these no code. */
+const AWAY_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|timeout expired|Query read timeout|Client has encountered a connection error)/;
+
+/** Whether the database is out of reach or locked for now, so that the same request may work later. */
+export function isDatabaseAway(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  const code = 'code' in error ? String(error.code) : '';
+  return isSqliteBusy(error) || AWAY_CODE.test(code) || AWAY_MESSAGE.test(error.message);
+}

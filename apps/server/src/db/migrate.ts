@@ -1,0 +1,37 @@
+import { CommandError } from '../errors';
+import { readMeta, writeMeta } from './meta';
+import { createFirstTables } from './migrations/1-first';
+import type { Database } from './schema';
+import { inTransaction, lock } from './transactions';
+
+/** Only ever append: a database's format version is how many of these it has had. */
+const MIGRATIONS = [createFirstTables];
+export const FORMAT_VERSION = MIGRATIONS.length;
+
+export function refuseNewerFormat(version: number, what: string): void {
+  if (version <= FORMAT_VERSION) return;
+  throw new CommandError(
+    `${what} is from a newer release (format ${version}; this release reads up to ${FORMAT_VERSION}). Upgrade city-guide.`,
+  );
+}
+
+/**
+ * Brings the database to this release's format in one transaction, under a lock. Kysely's own migrator
+ * takes neither on SQLite, so that two processes starting together could both migrate.
+ */
+export async function migrate(db: Database): Promise<void> {
+  await inTransaction(db, async (trx) => {
+    await lock(trx, 'migrate');
+    await trx.schema
+      .createTable('meta')
+      .ifNotExists()
+      .addColumn('key', 'text', (column) => column.notNull().primaryKey())
+      .addColumn('value', 'text', (column) => column.notNull())
+      .execute();
+    const version = Number((await readMeta(trx, 'format')) ?? 0);
+    refuseNewerFormat(version, 'The database');
+    if (version === FORMAT_VERSION) return;
+    for (const migration of MIGRATIONS.slice(version)) await migration(trx);
+    await writeMeta(trx, 'format', String(FORMAT_VERSION));
+  });
+}

@@ -1,0 +1,23 @@
+import { type Dialect, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+const CONNECT_TIMEOUT_MS = 5000;
+/** So that an instance that vanishes in a transaction does not keep its locks. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
+export function postgresDialect(url: string): Dialect {
+  const types = new pg.TypeOverrides();
+  // Times and counters are far below 2^53.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  });
+  // A lost connection fails its query and leaves the pool. Unheard, its event would also end the process.
+  const ignore = (): void => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new PostgresDialect({ pool });
+}

@@ -1,0 +1,34 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { PostgresAdapter, sql } from 'kysely';
+import type { Database } from './schema';
+
+/** Keeps a statement far below either database's limit on parameters. */
+const BATCH_ROWS = 250;
+
+export const isPostgres = (db: Database): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** Runs the work in a transaction: the caller's, if `db` already is one. */
+export function inTransaction<T>(db: Database, work: (trx: Database) => Promise<T>): Promise<T> {
+  return db.isTransaction ? work(db) : db.transaction().execute(work);
+}
+
+/** Reads the database as it is at one moment, without holding up writers. */
+export function inSnapshot<T>(db: Database, work: (trx: Database) => Promise<T>): Promise<T> {
+  return db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work);
+}
+
+/** Holds a named lock across instances until the transaction ends. SQLite only ever has one writer. */
+export async function lock(trx: Database, name: string): Promise<void> {
+  if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
+}
+
+/** Works through a long list a statement's worth at a time, and lets other requests in between. */
+export async function inBatches<T>(
+  items: readonly T[],
+  work: (batch: T[]) => Promise<unknown>,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += BATCH_ROWS) {
+    if (start > 0) await nextTurn();
+    await work(items.slice(start, start + BATCH_ROWS));
+  }
+}
