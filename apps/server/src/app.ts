@@ -1,6 +1,5 @@
-import cors from '@fastify/cors';
-import fastify from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
 import { accountRoutes } from './accounts/routes';
 import { adminRoutes } from './admin/routes';
 import { basemapRoutes } from './basemap/routes';
@@ -8,7 +7,8 @@ import { contentRoutes } from './content/routes';
 import { couponRoutes } from './coupons/routes';
 import { geocodingRoutes } from './geocoding/routes';
 import type { Api, Routes } from './http/api';
-import { sendError, sendNotFound } from './http/errorHandler';
+import { createApi } from './http/createApi';
+import { serveHealth } from './http/health';
 import { photoRoutes } from './photos/routes';
 import { routingRoutes } from './routing/routes';
 import type { Services } from './services';
@@ -27,13 +27,9 @@ const ALL_ROUTES = [
 ];
 
 export async function buildApp(services: Services, routes: Routes[] = ALL_ROUTES): Promise<Api> {
-  const api = fastify({ pluginTimeout: 0 }).withTypeProvider<ZodTypeProvider>();
-  api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
-  api.setErrorHandler(sendError);
-  api.setNotFoundHandler(sendNotFound);
-  await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'] });
-  api.get('/health', () => ({ status: 'ok' }));
+  const api = await createApi(services);
+  serveHealth(api);
+  api.healthChecks.set('database', () => sql`select 1`.execute(services.db));
   for (const register of routes)
     await api.register(async (scope) => register(scope.withTypeProvider<ZodTypeProvider>(), services));
   return api;

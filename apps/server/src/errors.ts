@@ -11,3 +11,10 @@ export class ApiError extends Error {
 
 /** Stops a command with one line, which names the cause and the remedy. */
 export class CommandError extends Error {}
+
+/** A caught error in a few words on one line: a system error's code, or else the message. */
+export function reasonOf(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  const { code, syscall, message } = error as NodeJS.ErrnoException;
+  return syscall && code ? code : message.replace(/\s+/g, ' ').trim();
+}

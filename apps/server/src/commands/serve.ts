@@ -1,17 +1,16 @@
-import { join } from 'node:path';
-import fastifyStatic from '@fastify/static';
-import { Command } from 'commander';
-import { buildApp } from '../app';
-import { PACKAGE_ROOT } from '../paths';
-import { openServices } from '../services';
-import { type CityOptions, toServiceOptions, withCityOptions } from './cityOptions';
+import { Command, InvalidArgumentError } from 'commander';
+import type { ServeOptions } from '../server';
+import { withCityOptions } from './cityOptions';
+
+function parsePort(text: string): number {
+  if (/^\d+$/.test(text) && Number(text) <= 65_535) return Number(text);
+  throw new InvalidArgumentError('Give a number up to 65535, or 0 for any free port.');
+}
 
 export const serveCommand = withCityOptions(new Command('serve'))
   .description('serve a city: the API, the app preview and the back office')
-  .option('--port <n>', 'the port', '8080')
+  .option('--port <n>', 'the port, or 0 for any free one', parsePort, 8080)
+  .option('--host <address>', 'the address to listen on; 0.0.0.0 lets other machines in', '127.0.0.1')
   .option('--api-only', 'serve no web pages')
-  .action(async (options: CityOptions & { port: string; apiOnly?: boolean }) => {
-    const api = await buildApp(await openServices(await toServiceOptions(options)));
-    if (!options.apiOnly) await api.register(fastifyStatic, { root: join(PACKAGE_ROOT, 'dist', 'web') });
-    console.log(`App preview: ${await api.listen({ port: Number(options.port), host: '127.0.0.1' })}`);
-  });
+  // Loaded here, so that the other commands start without the server's libraries.
+  .action(async (options: ServeOptions) => (await import('../server')).serve(options));

@@ -1,5 +1,6 @@
 import type { ErrorBody } from '@city-guide/core/wire';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseAway } from '../db/away';
 import { ApiError } from '../errors';
 
 const CODES: Record<number, string> = {
@@ -8,26 +9,36 @@ const CODES: Record<number, string> = {
   415: 'unsupported_type',
   429: 'rate_limited',
 };
+const RETRY_AFTER_SEC = 2;
 
 const body = (code: string, message: string): ErrorBody => ({ error: { code, message } });
+
+/** What the client is told. The text of an unexpected error stays here, since it may quote a query or a row. */
+function toApiError(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode < 500) return new ApiError(statusCode, CODES[statusCode] ?? 'bad_request', error.message);
+  if (isDatabaseAway(error))
+    return new ApiError(
+      503,
+      'database_unavailable',
+      'The database is unavailable at the moment. Try again shortly.',
+    );
+  return new ApiError(500, 'internal', 'Something went wrong on the server. Try again.');
+}
 
 export function sendError(
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const status = error.statusCode ?? 500;
-  if (error instanceof ApiError) {
-    reply.code(status).send(body(error.code, error.message));
-  } else if (status < 500) {
-    reply.code(status).send(body(CODES[status] ?? 'bad_request', error.message));
-  } else {
-    request.log.error(
-      { route: request.routeOptions.url, code: error.code, type: error.name },
-      'Request failed',
-    );
-    reply.code(500).send(body('internal', 'Something went wrong on the server. Try again.'));
+  const { statusCode, code, message } = toApiError(error);
+  if (statusCode === 500) request.log.error({ req: request, err: error }, 'Request failed');
+  if (statusCode === 503) {
+    request.log.warn({ req: request, code }, 'Request refused');
+    reply.header('retry-after', RETRY_AFTER_SEC);
   }
+  reply.code(statusCode).type('application/json').send(body(code, message));
 }
 
 export function sendNotFound(_request: FastifyRequest, reply: FastifyReply): void {

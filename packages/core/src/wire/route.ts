@@ -39,7 +39,7 @@ export const routeStepSchema = z.object({
   street: z.string().optional(),
   streetEn: z.string().optional(),
   /** What an unnamed way is. */
-  way: z.enum(['crosswalk', 'walkway', 'cycleway', 'trail', 'bridge', 'tunnel']).optional().catch(undefined),
+  way: z.enum(['crosswalk', 'walkway']).optional().catch(undefined),
   /** Which exit of a roundabout, counted from 1. */
   exit: z.int().min(1).optional(),
 });
@@ -65,6 +65,10 @@ export const stopOrderSchema = z.object({
   givenDurationSec: z.int().min(0),
 });
 export type StopOrder = z.infer<typeof stopOrderSchema>;
+
+/** The answer of `GET /route/parking`: the car park with the least drive plus walk, as an index into those sent. */
+export const parkingChoiceSchema = z.object({ index: z.int().min(0) });
+export type ParkingChoice = z.infer<typeof parkingChoiceSchema>;
 
 export const placeLabelSchema = z.object({ label: z.string() });
 export type PlaceLabel = z.infer<typeof placeLabelSchema>;

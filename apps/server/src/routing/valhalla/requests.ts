@@ -1,0 +1,77 @@
+import type { LatLng } from '@city-guide/core/geo';
+import type { TravelMode } from '@city-guide/core/wire';
+
+export interface Travel {
+  mode: TravelMode;
+  stepFree?: boolean;
+}
+
+export interface Trip extends Travel {
+  from: LatLng;
+  to: LatLng;
+  /** The way the traveller is moving, in degrees from north. */
+  heading?: number;
+}
+
+/** A pin deep in a park still gets a route to the nearest way. One further than this from any gets none. */
+const REACH_M = 1000;
+/** 80 metres a minute, the pace behind every "minutes on foot" in Japan. */
+const WALKING_KMH = 4.8;
+
+/** Passes over fragments that lead nowhere, such as a path inside a closed yard. */
+const ANY_WAY = { search_cutoff: REACH_M, minimum_reachability: 100 };
+/** Either carriageway of a divided road will do. */
+const ANY_ROAD = { ...ANY_WAY, radius: 30 };
+/** Where a car can stand: not the expressway overhead, the tunnel below or somebody's driveway. */
+const KERBSIDE = {
+  ...ANY_ROAD,
+  search_filter: {
+    min_road_class: 'residential',
+    max_road_class: 'trunk',
+    exclude_tunnel: true,
+    exclude_ramp: true,
+  },
+};
+
+const at = ({ lat, lng }: LatLng): object => ({ lat, lon: lng });
+const stop = (point: LatLng, mode: TravelMode): object => ({
+  ...at(point),
+  ...(mode === 'car' ? KERBSIDE : ANY_WAY),
+});
+
+/** Someone who is under way may be on any kind of road, and would rather not turn round. */
+function origin({ from, mode, heading }: Trip): object {
+  if (heading === undefined) return stop(from, mode);
+  return { ...at(from), ...(mode === 'car' ? ANY_ROAD : ANY_WAY), heading: Math.round(heading) % 360 };
+}
+
+function costing({ mode, stepFree }: Travel): object {
+  if (mode === 'car')
+    return { costing: 'auto', costing_options: { auto: { use_tolls: 0, use_highways: 0, use_ferry: 0 } } };
+  const pedestrian = {
+    type: stepFree ? 'wheelchair' : 'foot',
+    walking_speed: WALKING_KMH,
+    max_distance: 100_000,
+    use_ferry: 0,
+  };
+  return { costing: 'pedestrian', costing_options: { pedestrian } };
+}
+
+export function routeRequest(trip: Trip, avoid: LatLng[] = []): object {
+  return {
+    locations: [origin(trip), stop(trip.to, trip.mode)],
+    ...costing(trip),
+    ...(avoid.length > 0 && { exclude_locations: avoid.map(at) }),
+    // Only Valhalla's own sentences say whether an unnamed path is a crossing.
+    directions_type: trip.mode === 'walk' ? 'instructions' : 'maneuvers',
+    language: 'en-US',
+  };
+}
+
+export function matrixRequest(sources: LatLng[], targets: LatLng[], travel: Travel): object {
+  return {
+    sources: sources.map((point) => stop(point, travel.mode)),
+    targets: targets.map((point) => stop(point, travel.mode)),
+    ...costing(travel),
+  };
+}

@@ -1,0 +1,34 @@
+import { join } from 'node:path';
+import { buildApp } from './app';
+import { type CityOptions, toServiceOptions } from './commands/cityOptions';
+import { type Address, drain, listen, requireFree } from './http/listen';
+import { servePages } from './http/pages';
+import { PACKAGE_ROOT } from './paths';
+import { openServices } from './services';
+
+export interface ServeOptions extends CityOptions, Address {
+  apiOnly?: boolean;
+}
+
+/** Serves a city until the process is told to stop. */
+export async function serve({ host, port, apiOnly, ...cityOptions }: ServeOptions): Promise<void> {
+  const options = await toServiceOptions(cityOptions);
+  await requireFree({ host, port });
+  const services = await openServices(options);
+  const api = await buildApp(services);
+  if (!apiOnly) await servePages(api, join(PACKAGE_ROOT, 'dist'));
+  const url = await listen(api, { host, port });
+  const stop = stopSignal();
+
+  const { ja, en } = services.folder.city.name;
+  services.say(`Serving ${en ?? ja}, with its data in ${services.dataDir}. Ctrl+C stops it.`);
+  console.log(apiOnly ? `API: ${url}` : `App preview: ${url}\nBack office: ${url}/admin`);
+
+  await stop;
+  await drain(api);
+  await services.db.destroy();
+}
+
+/** The listeners stay, because Ctrl+C under npm arrives twice and the second must not cut the drain short. */
+const stopSignal = (): Promise<unknown> =>
+  new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
