@@ -4,6 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PACKAGE_ROOT } from '../src/paths';
+import { databaseEnv, dropDatabase } from './testDatabase';
 
 export const CLI = join(PACKAGE_ROOT, 'dist', 'server', 'cli.mjs');
 
@@ -31,7 +32,7 @@ export async function spawnServer(options: ServerProcessOptions = {}): Promise<S
     ...(options.apiOnly ? ['--api-only'] : []),
   ];
   const child = spawn(process.execPath, [CLI, 'serve', '--port', '0', '--data', dataDir, ...args], {
-    env: { ...process.env, RATE_LIMIT: 'off', ...options.env },
+    env: { ...process.env, RATE_LIMIT: 'off', ...(await databaseEnv(dataDir)), ...options.env },
   });
   const exited = once(child, 'exit');
   let output = '';
@@ -47,7 +48,9 @@ export async function spawnServer(options: ServerProcessOptions = {}): Promise<S
   const stop = async (signal: NodeJS.Signals = 'SIGTERM') => {
     child.kill(signal);
     await exited;
-    if (!options.dataDir) rmSync(dataDir, { recursive: true, force: true });
+    if (options.dataDir) return;
+    await dropDatabase(dataDir);
+    rmSync(dataDir, { recursive: true, force: true });
   };
   return { url, dataDir, pid: child.pid!, output: () => output, stop };
 }

@@ -1,17 +1,35 @@
-import { sessionSchema, signInSchema, signUpSchema, userSchema } from '@city-guide/core/wire';
+import {
+  authOptionsSchema,
+  oidcSignInSchema,
+  resetRequestSchema,
+  resetSchema,
+  sessionSchema,
+  signInSchema,
+  signUpSchema,
+  userSchema,
+} from '@city-guide/core/wire';
 import * as z from 'zod';
 import { ApiError } from '../errors';
 import type { Routes } from '../http/api';
 import { countAttempt, forgetAttempts } from './attempts';
 import { bearerToken, requireUser } from './guards';
+import { createMailer } from './mailer';
+import { createProvider } from './oidc';
+import { prepareResetMail, resetPassword } from './passwordReset';
 import { verifyPassword } from './passwords';
 import { endSession, startSession } from './sessions';
-import { createAccount, findByEmail, toUser } from './users';
+import { sweepExpired } from './sweep';
+import { createAccount, findByEmail, findOrCreateProviderAccount, toUser } from './users';
 
 /** For one network address, which a carrier may share among a whole crowd. Each e-mail address has its own limit. */
 const config = { rateLimit: { max: 300, timeWindow: '1 minute' } };
 
-export const accountRoutes: Routes = (api, services) => {
+const SWEEP_EVERY_MS = 60 * 60 * 1000;
+
+const notOffered = (what: string): ApiError =>
+  new ApiError(404, 'not_offered', `This server does not offer ${what}.`);
+
+const passwordRoutes: Routes = (api, services) => {
   const { db } = services;
 
   api.post(
@@ -49,4 +67,74 @@ export const accountRoutes: Routes = (api, services) => {
     await db.deleteFrom('users').where('id', '=', user.id).execute();
     return reply.code(204).send();
   });
+};
+
+const optionalRoutes: Routes = (api, services) => {
+  const { db } = services;
+  const provider = createProvider(services);
+  const mailer = createMailer(services);
+  api.addHook('onClose', async () => mailer?.close());
+
+  api.get(
+    '/auth/options',
+    { schema: { summary: 'The ways to sign in that are offered', response: { 200: authOptionsSchema } } },
+    async () => ({ passwordReset: mailer !== undefined, oidc: (await provider?.options()) ?? null }),
+  );
+
+  api.post(
+    '/auth/oidc',
+    {
+      config,
+      schema: {
+        summary: "Sign in with the provider's code",
+        body: oidcSignInSchema,
+        response: { 200: sessionSchema },
+      },
+    },
+    async ({ body }) => {
+      if (!provider) throw notOffered('a sign-in provider');
+      return startSession(db, await findOrCreateProviderAccount(db, await provider.identify(body)));
+    },
+  );
+
+  api.post(
+    '/auth/password-reset',
+    { config, schema: { summary: 'Mail a code for setting a new password', body: resetRequestSchema } },
+    async ({ body }, reply) => {
+      if (!mailer) throw notOffered('password reset');
+      await countAttempt(services, 'resetMail', body.email);
+      // Not awaited: neither the answer nor its timing may tell whether the address has an account.
+      mailer.sendLater(() => prepareResetMail(services, body));
+      return reply.code(204).send();
+    },
+  );
+
+  api.put(
+    '/auth/password',
+    {
+      config,
+      schema: {
+        summary: 'Set a new password with a mailed code',
+        body: resetSchema,
+        response: { 200: sessionSchema },
+      },
+    },
+    async ({ body }) => {
+      if (!mailer) throw notOffered('password reset');
+      await countAttempt(services, 'resetCode', body.email);
+      const user = await resetPassword(db, body);
+      await forgetAttempts(services, 'signIn', body.email);
+      return startSession(db, user);
+    },
+  );
+};
+
+export const accountRoutes: Routes = async (api, services) => {
+  await passwordRoutes(api, services);
+  await optionalRoutes(api, services);
+  const sweeper = setInterval(
+    () => sweepExpired(services.db).catch(() => api.log.warn('Expired sessions could not be removed')),
+    SWEEP_EVERY_MS,
+  ).unref();
+  api.addHook('onClose', async () => clearInterval(sweeper));
 };

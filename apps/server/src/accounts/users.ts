@@ -5,6 +5,7 @@ import { ApiError } from '../errors';
 import { hashPassword } from './passwords';
 
 type UserRow = Tables['users'];
+export type ProviderIdentity = Pick<UserRow, 'issuer' | 'subject' | 'provider_email'>;
 
 export const toUser = (row: Pick<UserRow, 'id' | 'email' | 'provider_email' | 'role'>): User => ({
   id: row.id,
@@ -36,10 +37,7 @@ export function findByEmail(db: Database, email: string): Promise<UserRow | unde
 }
 
 /** A provider's account is known by issuer and subject alone. Its address is only shown. */
-export async function findOrCreateProviderAccount(
-  db: Database,
-  identity: Pick<UserRow, 'issuer' | 'subject' | 'provider_email'>,
-): Promise<User> {
+export async function findOrCreateProviderAccount(db: Database, identity: ProviderIdentity): Promise<User> {
   const row = await db
     .insertInto('users')
     .values({ ...newUser('user'), ...identity })
@@ -49,6 +47,20 @@ export async function findOrCreateProviderAccount(
     .returningAll()
     .executeTakeFirstOrThrow();
   return toUser(row);
+}
+
+/**
+ * Makes other writers of this user's data wait until the transaction ends, and gives its counter.
+ * Undefined if the account has been deleted.
+ */
+export async function lockUserData(trx: Database, userId: string): Promise<number | undefined> {
+  const row = await trx
+    .updateTable('users')
+    .set((eb) => ({ counter: eb('counter', '+', 1) }))
+    .where('id', '=', userId)
+    .returning('counter')
+    .executeTakeFirst();
+  return row?.counter;
 }
 
 export async function hasEditor(db: Database): Promise<boolean> {

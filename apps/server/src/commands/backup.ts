@@ -1,4 +1,13 @@
-// HANDOVER
+import { resolve } from 'node:path';
 import { Command } from 'commander';
+import { backUp } from '../backup/backUp';
+import { type CityOptions, withCityOptions } from './cityOptions';
+import { runDatabaseTask } from './databaseTask';
 
-export const backupCommand = new Command('backup');
+export const backupCommand = withCityOptions(new Command('backup'))
+  .description("write a city's database, photos included, to one file; the server may keep running")
+  .argument('<file>', 'the file to create')
+  .action(async (file: string, options: CityOptions) => {
+    await runDatabaseTask('backup', options, (database) => backUp(database, resolve(file)));
+    console.log(`Backed up to ${resolve(file)}`);
+  });

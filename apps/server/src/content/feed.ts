@@ -1,7 +1,7 @@
 import { type City, CONTENT_KINDS } from '@city-guide/core/wire';
 import { type Position, toCursor } from '../db/cursor';
 import type { Database, Tables } from '../db/schema';
-import { inPages } from './read';
+import { inPages } from '../db/transactions';
 
 type Kind = Tables['content']['kind'];
 

@@ -1,11 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ContentItem, ContentKind, ParkingProgram } from '@city-guide/core/wire';
 import { type Position, toCursor } from '../db/cursor';
 import type { Database, Tables } from '../db/schema';
+import { inPages } from '../db/transactions';
 import { PARKING_PROGRAM_ID } from './store';
 
 type Row = Tables['content'];
-const PAGE_ROWS = 1000;
 
 /** An item as editors see it, draft or not. */
 export interface StoredContent<Item> {
@@ -49,18 +48,6 @@ async function findStored<Item>(
 ): Promise<StoredContent<Item> | undefined> {
   const row = await selectStored(db, kind).where('id', '=', id).executeTakeFirst();
   return row && toStored(row);
-}
-
-/** Reads a query that is ordered by id a page at a time, and lets other requests in between. */
-export async function* inPages<Item extends { id: string }>(
-  readPage: (afterId: string, limit: number) => Promise<Item[]>,
-): AsyncGenerator<Item[]> {
-  for (let afterId = ''; ; await nextTurn()) {
-    const page = await readPage(afterId, PAGE_ROWS);
-    yield page;
-    if (page.length < PAGE_ROWS) return;
-    afterId = page.at(-1)!.id;
-  }
 }
 
 /** Every item of a kind that is not deleted, by id. */

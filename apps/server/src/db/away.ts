@@ -1,8 +1,6 @@
-import { isSqliteBusy } from './sqliteHandle';
-
-/** Network errors, then PostgreSQL's for a lost connection, shutdown, start-up and too many clients. */
+/** Network errors; SQLite locked or without disk; PostgreSQL disconnected, short of resources, restarting or deadlocked. */
 const AWAY_CODE =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|08...|57P0[123]|53300|25P03)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_(BUSY|FULL|IOERR).*|08...|53...|57P0[123]|25P03|40P01)$/;
 /** pg gives these no code. */
 const AWAY_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|timeout expired|Query read timeout|Client has encountered a connection error)/;
@@ -11,5 +9,5 @@ const AWAY_MESSAGE =
 export function isDatabaseAway(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const code = 'code' in error ? String(error.code) : '';
-  return isSqliteBusy(error) || AWAY_CODE.test(code) || AWAY_MESSAGE.test(error.message);
+  return AWAY_CODE.test(code) || AWAY_MESSAGE.test(error.message);
 }

@@ -2,6 +2,7 @@ import { type Dialect, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 30_000;
 /** So that an instance that vanishes in a transaction does not keep its locks. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
@@ -13,6 +14,8 @@ export function postgresDialect(url: string): Dialect {
     connectionString: url,
     types,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });

@@ -50,7 +50,6 @@ export interface Tables {
     kind: LibraryKind;
     id: string;
     data: string;
-    updated_at: number;
     deleted: Flag;
     counter: number;
   };

@@ -2,6 +2,7 @@ import type { CompiledQuery, QueryResult } from 'kysely';
 import Sqlite from 'libsql';
 
 const MOST_STATEMENTS = 200;
+const COPY_LOCK_WAIT_MS = 5000;
 
 /** libsql gives an ArrayBuffer for a blob, where pg gives a Buffer. */
 function withBuffers(row: Record<string, unknown>): Record<string, unknown> {
@@ -52,5 +53,15 @@ export class SqliteHandle {
       this.#statements.set(sql, statement);
     }
     return statement;
+  }
+}
+
+/** Copies a database, which may be in use, as it is at one moment to a new file that stands alone. */
+export function copySqliteFile(from: string, to: string): void {
+  const db = new Sqlite(from, { timeout: COPY_LOCK_WAIT_MS });
+  try {
+    db.prepare('vacuum into ?').run([to]);
+  } finally {
+    db.close();
   }
 }

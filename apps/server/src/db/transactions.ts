@@ -4,6 +4,7 @@ import type { Database } from './schema';
 
 /** Keeps a statement far below either database's limit on parameters. */
 const BATCH_ROWS = 250;
+const PAGE_ROWS = 1000;
 
 export const isPostgres = (db: Database): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
 
@@ -30,5 +31,17 @@ export async function inBatches<T>(
   for (let start = 0; start < items.length; start += BATCH_ROWS) {
     if (start > 0) await nextTurn();
     await work(items.slice(start, start + BATCH_ROWS));
+  }
+}
+
+/** Reads a query that is ordered by id a page at a time, and lets other requests in between. */
+export async function* inPages<Item extends { id: string }>(
+  readPage: (afterId: string, limit: number) => Promise<Item[]>,
+): AsyncGenerator<Item[]> {
+  for (let afterId = ''; ; await nextTurn()) {
+    const page = await readPage(afterId, PAGE_ROWS);
+    yield page;
+    if (page.length < PAGE_ROWS) return;
+    afterId = page.at(-1)!.id;
   }
 }

@@ -81,12 +81,13 @@ export const contentFeedSchema = z.object({
   /** This is a whole copy: drop whatever was held before. */
   reset: z.boolean(),
   serverTime: instantSchema,
-  /** Sent whole each time, like `parkingProgram`. */
+  /** Sent whole each time. */
   city: citySchema,
   spots: z.array(spotSchema),
   notices: z.array(noticeSchema),
   transportGuides: z.array(transportGuideSchema),
   trialPrograms: z.array(trialProgramSchema),
+  /** In a delta, null means unchanged: the programme can be replaced, but not deleted. */
   parkingProgram: parkingProgramSchema.nullable(),
   /** What was unpublished or deleted since the cursor. */
   removed: z.object({ spots: ids, notices: ids, transportGuides: ids, trialPrograms: ids }),

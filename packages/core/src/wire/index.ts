@@ -6,3 +6,4 @@ export * from './library';
 export * from './redemption';
 export * from './route';
 export * from './spot';
+export * from './sync';

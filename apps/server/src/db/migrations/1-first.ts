@@ -86,7 +86,6 @@ async function createUserDataTables(db: Database): Promise<void> {
     .addColumn('owner_id', 'text', ofUser)
     .addColumn('kind', 'text', required)
     .addColumn('id', 'text', required)
-    .addColumn('updated_at', 'bigint', required)
     .addColumn('deleted', 'smallint', required)
     .addColumn('counter', 'bigint', required)
     .addColumn('data', 'text', required)
