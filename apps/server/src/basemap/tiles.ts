@@ -1,5 +1,5 @@
-import { type Bounds, RADIANS_PER_DEGREE } from '@city-guide/core/geo';
-import { MAX_SURROUNDINGS_ZOOM, MAX_TILE_ZOOM, surroundingsOf } from '@city-guide/core/map';
+import type { Bounds } from '@city-guide/core/geo';
+import { MAX_SURROUNDINGS_ZOOM, MAX_TILE_ZOOM, surroundingsOf, toWorld } from '@city-guide/core/map';
 import { GeoJSONVT } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { Feature } from 'geojson';
@@ -20,8 +20,8 @@ export const tilePath = ({ z, x, y }: TileAddress): string => `${z}/${x}/${y}.pb
 
 export function tileAt(lng: number, lat: number, z: number): TileAddress {
   const index = (part: number): number => Math.min(2 ** z - 1, Math.floor(part * 2 ** z));
-  const north = Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
-  return { z, x: index(lng / 360 + 0.5), y: index(0.5 - north) };
+  const [x, y] = toWorld({ lng, lat });
+  return { z, x: index(x), y: index(y) };
 }
 
 /** Every tile that the style can ask for. */

@@ -1,4 +1,22 @@
-// HANDOVER
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 import { Command } from 'commander';
+import { writeBundle } from '../basemap/writeBundle';
+import { CommandError } from '../errors';
+import { PACKAGE_ROOT } from '../paths';
+import { openServices } from '../services';
+import { type CityOptions, toServiceOptions, withCityOptions } from './cityOptions';
 
-export const bundleCommand = new Command('bundle');
+const APP_DIR = join(PACKAGE_ROOT, 'apps', 'mobile');
+
+export const bundleCommand = withCityOptions(new Command('bundle'))
+  .description("write what a phone build carries: the city's tiles, glyphs and shelters")
+  .option('--out <dir>', 'where to write it (default: apps/mobile/.city)')
+  .action(async ({ out, ...options }: CityOptions & { out?: string }) => {
+    if (!out && !existsSync(APP_DIR))
+      throw new CommandError("The app's source is not here. Give --out its apps/mobile/.city folder.");
+    const outDir = resolve(out ?? join(APP_DIR, '.city'));
+    const services = await openServices(await toServiceOptions(options));
+    const shelters = await writeBundle(services, outDir).finally(() => services.db.destroy());
+    console.log(`Wrote the map of ${services.folder.city.name.ja} and ${shelters} shelters to ${outDir}`);
+  });

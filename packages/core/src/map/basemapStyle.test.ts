@@ -1,7 +1,18 @@
 import { validate } from '@mapbox/mapbox-gl-style-spec';
 import { type StyleSpecification, validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { describe, expect, it } from 'vitest';
-import { type BasemapOptions, basemapStyle, basemapUrls, mapText } from '.';
+import {
+  type BasemapOptions,
+  basemapStyle,
+  basemapUrls,
+  lineLayers,
+  MAP_FONT,
+  MAP_PALETTES,
+  mapText,
+  pinLayers,
+  selectionLayers,
+  userLayers,
+} from '.';
 
 const OPTIONS: BasemapOptions = {
   theme: 'light',
@@ -16,11 +27,29 @@ describe('basemapStyle', () => {
     ['light', 'en'],
     ['dark', 'ja'],
     ['dark', 'en'],
-  ] as const)('is valid for Mapbox and for MapLibre: %s, %s', (theme, language) => {
-    const style = basemapStyle({ ...OPTIONS, theme, language });
-    expect(validate(JSON.stringify(style))).toEqual([]);
-    expect(validateStyleMin(style as StyleSpecification)).toEqual([]);
-  });
+  ] as const)(
+    'is valid for Mapbox and for MapLibre, with pins and routes on it: %s, %s',
+    (theme, language) => {
+      const basemap = basemapStyle({ ...OPTIONS, theme, language });
+      const look = { colors: MAP_PALETTES[theme], font: [MAP_FONT] };
+      const overlays = [
+        lineLayers('line', look),
+        pinLayers(look),
+        selectionLayers(look),
+        userLayers(look),
+      ].flat();
+      const style = {
+        ...basemap,
+        sources: {
+          ...basemap.sources,
+          shapes: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
+        },
+        layers: [...basemap.layers, ...overlays.map((layer) => ({ ...layer, source: 'shapes' }))],
+      };
+      expect(validate(JSON.stringify(style))).toEqual([]);
+      expect(validateStyleMin(style as StyleSpecification)).toEqual([]);
+    },
+  );
 
   it("credits the city's sources, as text", () => {
     const city = { ...OPTIONS.city, attribution: ['© OpenStreetMap contributors', '<img src=x>'] };

@@ -1,7 +1,15 @@
 export type MapTheme = 'light' | 'dark';
 
+/** What is drawn over the map, in either theme. */
+const OVERLAY = { route: '#E8590C', cluster: '#C4470A', user: '#1C7ED6', pinEdge: '#FFFFFF' };
+
 /** Nearly grey, with no orange, so that routes and pins are the only strong colours. */
 const LIGHT = {
+  ...OVERLAY,
+  covered: '#A5ADB7',
+  later: '#F6B48C',
+  transit: '#3B6FB6',
+  pinText: '#191F28',
   land: '#F3F3F1',
   water: '#BFDCF0',
   park: '#D9EAD0',
@@ -29,6 +37,11 @@ const LIGHT = {
 export type MapPalette = typeof LIGHT;
 
 const DARK: MapPalette = {
+  ...OVERLAY,
+  covered: '#727A86',
+  later: '#94552F',
+  transit: '#7DA9E8',
+  pinText: '#F1F3F5',
   land: '#1C1E21',
   water: '#14293A',
   park: '#1E2E24',

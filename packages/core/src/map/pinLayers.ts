@@ -1,0 +1,133 @@
+import { byZoom, type Expression, type StyleLayer } from './layer';
+import type { MapPalette } from './palette';
+
+/** Pin images have this many pixels to the point. */
+export const PIN_IMAGE_SCALE = 3;
+export const PIN_RADIUS = 12;
+export const PIN_BORDER = 2;
+const SELECTED_SCALE = 1.4;
+const NAME_SIZE = 12;
+
+export interface OverlayLook {
+  colors: MapPalette;
+  /** A font that the style underneath has glyphs for. */
+  font: string[];
+}
+
+export interface PinProperties {
+  id: string;
+  color: string;
+  /** Lower goes first where there is no room for all. */
+  rank: number;
+  /** A whole pin. Without it, a disc of `color` is drawn, with `glyph` or `number` on it. */
+  image?: string;
+  glyph?: string;
+  number?: string;
+  label?: string;
+}
+
+const IS_CLUSTER: Expression = ['has', 'point_count'];
+const IS_DISC: Expression = ['any', ['has', 'glyph'], ['has', 'number']];
+
+function marks(prefix: string, { colors, font }: OverlayLook, selected: boolean): StyleLayer[] {
+  const scale = selected ? SELECTED_SCALE : 1;
+  const icon = (property: string) => ({
+    'icon-image': ['get', property],
+    'icon-size': scale / PIN_IMAGE_SCALE,
+    'icon-padding': 0,
+    'icon-allow-overlap': selected,
+    'symbol-sort-key': ['get', 'rank'],
+  });
+  return [
+    {
+      id: `${prefix}-name`,
+      type: 'symbol',
+      minzoom: selected ? 0 : 14.5,
+      filter: ['has', 'label'],
+      layout: {
+        'text-field': ['get', 'label'],
+        'text-font': font,
+        'text-size': NAME_SIZE,
+        'text-max-width': 9,
+        'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
+        'text-radial-offset': ((PIN_RADIUS + PIN_BORDER) * scale + 5) / NAME_SIZE,
+        'text-justify': 'auto',
+        'symbol-sort-key': ['get', 'rank'],
+      },
+      paint: { 'text-color': colors.pinText, 'text-halo-color': colors.halo, 'text-halo-width': 1.6 },
+    },
+    {
+      id: `${prefix}-disc`,
+      type: 'circle',
+      filter: IS_DISC,
+      layout: { 'circle-sort-key': ['*', -1, ['get', 'rank']] },
+      paint: {
+        'circle-radius': PIN_RADIUS * scale,
+        'circle-color': ['get', 'color'],
+        'circle-stroke-color': colors.pinEdge,
+        'circle-stroke-width': PIN_BORDER * scale,
+      },
+    },
+    { id: `${prefix}-image`, type: 'symbol', filter: ['has', 'image'], layout: icon('image') },
+    { id: `${prefix}-glyph`, type: 'symbol', filter: ['has', 'glyph'], layout: icon('glyph') },
+    {
+      id: `${prefix}-number`,
+      type: 'symbol',
+      filter: ['has', 'number'],
+      layout: {
+        'text-field': ['get', 'number'],
+        'text-font': font,
+        'text-size': 14 * scale,
+        'text-padding': 4,
+        'text-allow-overlap': selected,
+        'symbol-sort-key': ['get', 'rank'],
+      },
+      paint: { 'text-color': colors.pinEdge, 'text-halo-color': colors.pinEdge, 'text-halo-width': 0.3 },
+    },
+  ];
+}
+
+/** A pin that has no room shrinks to the dot that lies under it, so that none is hidden and none overlaps. */
+export function pinLayers(look: OverlayLook): StyleLayer[] {
+  const { colors, font } = look;
+  const edge = { 'circle-stroke-color': colors.pinEdge };
+  return [
+    {
+      id: 'pin-dot',
+      type: 'circle',
+      filter: ['has', 'image'],
+      paint: {
+        ...edge,
+        'circle-radius': byZoom([13, 2.5], [16, 4]),
+        'circle-color': ['get', 'color'],
+        'circle-stroke-width': 1,
+      },
+    },
+    ...marks('pin', look, false),
+    {
+      id: 'cluster',
+      type: 'circle',
+      filter: IS_CLUSTER,
+      paint: {
+        ...edge,
+        'circle-radius': ['step', ['get', 'point_count'], 15, 10, 18, 100, 22],
+        'circle-color': colors.cluster,
+        'circle-stroke-width': PIN_BORDER,
+      },
+    },
+    {
+      id: 'cluster-count',
+      type: 'symbol',
+      filter: IS_CLUSTER,
+      layout: {
+        'text-field': ['to-string', ['get', 'point_count']],
+        'text-font': font,
+        'text-size': 13,
+        'text-allow-overlap': true,
+      },
+      paint: { 'text-color': colors.pinEdge },
+    },
+  ];
+}
+
+export const selectionLayers = (look: OverlayLook): StyleLayer[] => marks('selected', look, true);

@@ -1,0 +1,110 @@
+import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
+import { join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+import { npm, ROOT } from '../run.mjs';
+
+const APP = join(ROOT, 'apps/mobile');
+const MODULES = join(ROOT, 'node_modules');
+const JAPANESE = /[ぁ-ん]/;
+
+/** Location in the foreground, notifications (which outlast a restart), vibration and the network. */
+const ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'POST_NOTIFICATIONS',
+  'VIBRATE',
+  'INTERNET',
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'RECEIVE_BOOT_COMPLETED',
+];
+
+const read = (...path) => readFileSync(join(...path), 'utf8');
+const listing = (dir) => (existsSync(dir) ? readdirSync(dir, { recursive: true }).sort() : []);
+const sameSet = (a, b) => isDeepStrictEqual(new Set(a), new Set(b));
+
+function prebuild(dir) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins'])
+    cpSync(join(APP, name), join(dir, name), { recursive: true });
+  symlinkSync(MODULES, join(dir, 'node_modules'), 'junction');
+  const template = ['--template', join(MODULES, 'expo/template.tgz')];
+  npm('Generating the native projects', ['exec', '--', 'expo', 'prebuild', dir, '--no-install', ...template]);
+}
+
+/** What Gradle's merge gives: the app's and its libraries' permissions, less those that the app removes. */
+function androidPermissions(manifest) {
+  const libraries = Object.keys(JSON.parse(read(APP, 'package.json')).dependencies)
+    .map((name) => join(MODULES, name, 'android/src/main/AndroidManifest.xml'))
+    .filter((file) => existsSync(file));
+  const tags = [manifest, ...libraries.map((file) => read(file))].join().match(/<uses-permission[^>]+>/g);
+  const nameOf = (tag) => /android:name="[\w.]*?(\w+)"/.exec(tag)[1];
+  const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
+  return [...new Set(tags.map(nameOf))].filter((name) => !removed.includes(name));
+}
+
+function checkAndroid(main, basemap) {
+  const manifest = read(main, 'AndroidManifest.xml');
+  const permissions = androidPermissions(manifest);
+  return [
+    [`android: only our permissions (${permissions.join(', ')})`, sameSet(permissions, ANDROID_PERMISSIONS)],
+    ['android: opens cityguide:// links', manifest.includes('android:scheme="cityguide"')],
+    ['android: has a Japanese name', JAPANESE.test(read(main, 'res/values-b+ja/strings.xml'))],
+    ['android: has an adaptive icon', existsSync(join(main, 'res/mipmap-anydpi-v26/ic_launcher.xml'))],
+    ['android: has a splash image', existsSync(join(main, 'res/drawable-xxhdpi/splashscreen_logo.png'))],
+    [
+      'android: carries the tiles and glyphs',
+      isDeepStrictEqual(listing(join(main, 'assets/basemap')), basemap),
+    ],
+  ];
+}
+
+function checkIos(app, basemap) {
+  const plist = read(app, 'Info.plist');
+  const project = read(`${app}.xcodeproj`, 'project.pbxproj');
+  const purposes = plist.match(/\w+UsageDescription/g);
+  const reason = (language) =>
+    /NSLocationWhenInUseUsageDescription"? = "(.+)"/.exec(
+      read(app, `Supporting/${language}.lproj/InfoPlist.strings`),
+    )?.[1] ?? '';
+  return [
+    [
+      `ios: only our permissions (${purposes.join(', ')})`,
+      sameSet(purposes, ['NSLocationWhenInUseUsageDescription']),
+    ],
+    ['ios: no location in the background', !plist.includes('<string>location</string>')],
+    ['ios: says why it wants location, in Japanese', JAPANESE.test(reason('ja'))],
+    ['ios: says why it wants location, in English', reason('en').includes('location')],
+    ['ios: opens cityguide:// links', plist.includes('<string>cityguide</string>')],
+    [
+      'ios: has an icon',
+      listing(join(app, 'Images.xcassets/AppIcon.appiconset')).some((file) => file.endsWith('.png')),
+    ],
+    ['ios: has a splash image', existsSync(join(app, 'Images.xcassets/SplashScreenLogo.imageset'))],
+    ['ios: carries the tiles and glyphs', isDeepStrictEqual(listing(join(app, 'basemap')), basemap)],
+    [
+      'ios: copies them into the app as a folder',
+      /\/\* basemap \*\/ = \{.*lastKnownFileType = folder/.test(project) &&
+        project.includes('basemap in Resources */,'),
+    ],
+  ];
+}
+
+/**
+ * Runs `expo prebuild` on a copy of the app, with the bundle in CITY_BUNDLE.
+ * @param {string} scratch
+ * @returns {[claim: string, holds: boolean][]}
+ */
+export function checkProjects(scratch) {
+  const dir = join(scratch, 'app');
+  prebuild(dir);
+  const basemap = listing(join(process.env.CITY_BUNDLE, 'basemap'));
+  const bundled = (...path) => basemap.some((file) => file.startsWith(join(...path)));
+  return [
+    [
+      'the bundle has street-level tiles and Latin glyphs',
+      bundled('tiles', '14') && bundled('glyphs', 'NotoSans', '0-255.pbf'),
+    ],
+    ...checkAndroid(join(dir, 'android/app/src/main'), basemap),
+    ...checkIos(join(dir, 'ios/CityGuide'), basemap),
+  ];
+}
