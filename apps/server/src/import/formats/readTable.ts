@@ -1,0 +1,31 @@
+import Encoding from 'encoding-japanese';
+import { MAX_FILE_BYTES, MAX_ROWS } from '../limits';
+import { FileError, fileMessages } from '../messages';
+import { readCsv } from './csv';
+import { readGeoJson } from './geojson';
+import type { Table } from './table';
+import { readXlsx } from './xlsx';
+
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
+const HEAD_CHARACTERS = 1024;
+
+function readText(bytes: Uint8Array): Table {
+  const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' }).replace(
+    /^\uFEFF+/,
+    '',
+  );
+  const head = text.slice(0, HEAD_CHARACTERS);
+  if (head.includes('\0') || head.startsWith('%PDF')) throw new FileError(fileMessages.notText);
+  return /^\s*(\{|\[\s*\{)/.test(head) ? readGeoJson(text) : readCsv(text);
+}
+
+/** Reads CSV, XLSX or GeoJSON. The content decides which, since files are often misnamed. */
+export async function readTable(bytes: Uint8Array): Promise<Table> {
+  if (bytes.length > MAX_FILE_BYTES) throw new FileError(fileMessages.tooLarge);
+  if (bytes.length === 0) throw new FileError(fileMessages.empty);
+  const isZip = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
+  const table = isZip ? await readXlsx(bytes) : readText(bytes);
+  if (table.rows.length > MAX_ROWS) throw new FileError(fileMessages.tooManyRows);
+  if (table.rows.length === 0) throw new FileError(fileMessages.noRows);
+  return table;
+}

@@ -1,0 +1,90 @@
+import { toIso } from '@city-guide/core/time';
+import type { Category, Spot } from '@city-guide/core/wire';
+import type { ContentEntry } from '../content/store';
+import { foldText, idMaker } from './identity';
+import { matchRows } from './match';
+import { changedFields, filledFields, mergeRow, newSpot } from './merge';
+import { type KnownSpot, type Origin, sourceOf } from './origin';
+import type { FileRows, SpotRow } from './readRows';
+
+export interface PlannedRow {
+  row: number;
+  spot: Spot;
+  isNew: boolean;
+  /** The fields of an existing spot that change. */
+  fields: string[];
+}
+
+export interface ImportPlan {
+  file: FileRows;
+  rows: PlannedRow[];
+  /** Published spots that an earlier edition of the file had and this one lacks. */
+  left: Spot[];
+  /** What to save. Each entry is refused if its spot has been saved since the plan was made. */
+  entries: ContentEntry<Spot>[];
+}
+
+export interface PlanOptions {
+  category: Category;
+  fileName: string;
+  /** Which of the spots that left the file stay published. */
+  keep?: 'all' | readonly string[];
+}
+
+const originOf = ({ key, print, values }: SpotRow, earlier?: Origin): Origin => ({
+  key,
+  print,
+  filled: [...new Set([...(earlier?.filled ?? []), ...filledFields(values)])],
+});
+
+/** A spot whose row was skipped is still in the file: a typing slip must not unpublish a shelter. */
+function skippedRowFinder({ skipped, columns }: FileRows): (spot: KnownSpot) => boolean {
+  const names = new Set(skipped.map(({ name }) => foldText(name)));
+  const keys = new Set(
+    skipped.filter(({ name }) => !name || columns.key !== undefined).map(({ key }) => key),
+  );
+  return ({ item, origin }) => names.has(foldText(item.name)) || (!!origin?.key && keys.has(origin.key));
+}
+
+/** Works out what importing the rows would do to the known spots. It writes nothing. */
+export function planImport(file: FileRows, known: KnownSpot[], options: PlanOptions): ImportPlan {
+  const now = toIso(Date.now());
+  const source = sourceOf(options.category, options.fileName);
+  const { pairs, replaced, unmatched } = matchRows(file, known, options.category, source);
+  const givenIds = file.rows.flatMap(({ values }) => values.id ?? []);
+  const makeId = idMaker(new Set([...known.map(({ item }) => item.id), ...givenIds]));
+  const plan: ImportPlan = { file, rows: [], left: [], entries: [] };
+
+  /** With an origin, the spot becomes this file's. */
+  const save = (item: Spot, before?: KnownSpot, origin?: Origin): void => {
+    const sourceKey = origin && JSON.stringify(origin);
+    const isOriginNew = origin && (before?.source !== source || JSON.stringify(before.origin) !== sourceKey);
+    if (item !== before?.item || isOriginNew)
+      plan.entries.push({ item, ifRevision: before?.revision ?? 0, source: origin && source, sourceKey });
+  };
+
+  for (const row of file.rows) {
+    const { values } = row;
+    const before = pairs.get(row);
+    const merged = before
+      ? mergeRow(before, values, file)
+      : newSpot(values, values.id ?? makeId(values.category, row.print), now);
+    const fields = before ? changedFields(before.item, merged) : [];
+    const spot = before && fields.length === 0 ? before.item : Object.assign(merged, { updatedAt: now });
+    const isThisFiles = !values.id && !file.isExport && replaced.has(before?.source ?? source);
+    save(spot, before, isThisFiles ? originOf(row, before?.origin) : undefined);
+    plan.rows.push({ row: row.row, spot, isNew: !before, fields });
+  }
+
+  const wasSkipped = skippedRowFinder(file);
+  const kept = new Set(options.keep === 'all' ? unmatched.map(({ item }) => item.id) : options.keep);
+  for (const before of unmatched) {
+    const { item, origin } = before;
+    const hasLeft = item.published && !wasSkipped(before);
+    if (hasLeft) plan.left.push(item);
+    if (hasLeft && !kept.has(item.id))
+      save({ ...item, published: false, updatedAt: now }, before, origin && { ...origin, leftAt: now });
+    else save(item, before, origin);
+  }
+  return plan;
+}
