@@ -1,6 +1,6 @@
 export * from './basemapStyle';
 export * from './camera';
-export type { Expression, StyleLayer } from './layer';
+export { CITY_SOURCE, type StyleLayer } from './layer';
 export * from './palette';
 export * from './pinLayers';
 export * from './tap';

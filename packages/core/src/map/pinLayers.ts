@@ -5,7 +5,7 @@ import type { MapPalette } from './palette';
 export const PIN_IMAGE_SCALE = 3;
 export const PIN_RADIUS = 12;
 export const PIN_BORDER = 2;
-const SELECTED_SCALE = 1.4;
+export const SELECTED_SCALE = 1.4;
 const NAME_SIZE = 12;
 
 export interface OverlayLook {
