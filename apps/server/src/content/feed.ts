@@ -1,7 +1,7 @@
 import { type City, CONTENT_KINDS } from '@city-guide/core/wire';
 import { type Position, toCursor } from '../db/cursor';
 import type { Database, Tables } from '../db/schema';
-import { inPages } from '../db/transactions';
+import { inBatches, inPages } from '../db/transactions';
 
 type Kind = Tables['content']['kind'];
 
@@ -11,15 +11,24 @@ async function readChanges(
   kind: Kind,
   since: number | undefined,
 ): Promise<{ items: string[]; removed: string[] }> {
-  const all = db.selectFrom('content').select(['id', 'live', 'data']).where('kind', '=', kind).orderBy('id');
-  const query = since === undefined ? all.where('live', '=', 1) : all.where('feed_counter', '>', since);
   const items: string[] = [];
   const removed: string[] = [];
-  for await (const page of inPages((id, limit) => query.where('id', '>', id).limit(limit).execute())) {
+  const collect = (page: Pick<Tables['content'], 'id' | 'live' | 'data'>[]): void => {
     for (const row of page) {
       if (row.live) items.push(row.data!);
       else removed.push(row.id);
     }
+  };
+  const ofKind = db.selectFrom('content').where('kind', '=', kind).select('id');
+  const rows = ofKind.select(['live', 'data']).orderBy('id');
+  if (since === undefined) {
+    const live = rows.where('live', '=', 1);
+    for await (const page of inPages((id, limit) => live.where('id', '>', id).limit(limit).execute()))
+      collect(page);
+  } else {
+    // The ids come from an index, so a small delta costs little however much content there is.
+    const changed = (await ofKind.where('feed_counter', '>', since).execute()).map((row) => row.id);
+    await inBatches(changed, async (ids) => collect(await rows.where('id', 'in', ids).execute()));
   }
   return { items, removed };
 }

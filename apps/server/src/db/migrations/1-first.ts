@@ -30,7 +30,11 @@ async function createContentTables(db: Database): Promise<void> {
     .addColumn('data', 'text')
     .addPrimaryKeyConstraint('content_key', ['kind', 'id'])
     .execute();
-  await db.schema.createIndex('content_changes').on('content').column('feed_counter').execute();
+  await db.schema
+    .createIndex('content_changes')
+    .on('content')
+    .columns(['kind', 'feed_counter', 'id'])
+    .execute();
   await db.schema
     .createIndex('content_due')
     .on('content')
