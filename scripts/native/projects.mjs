@@ -1,7 +1,8 @@
+import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-import { npm, ROOT } from '../run.mjs';
+import { ROOT } from '../run.mjs';
 
 const APP = join(ROOT, 'apps/mobile');
 const MODULES = join(ROOT, 'node_modules');
@@ -27,8 +28,13 @@ function prebuild(dir) {
   for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins'])
     cpSync(join(APP, name), join(dir, name), { recursive: true });
   symlinkSync(MODULES, join(dir, 'node_modules'), 'junction');
-  const template = ['--template', join(MODULES, 'expo/template.tgz')];
-  npm('Generating the native projects', ['exec', '--', 'expo', 'prebuild', dir, '--no-install', ...template]);
+  console.error('Generating the native projects…');
+  const args = ['prebuild', '--no-install', '--template', join(MODULES, 'expo/template.tgz')];
+  execFileSync(process.execPath, [join(MODULES, 'expo/bin/cli'), ...args], {
+    cwd: dir,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: ['ignore', 2, 2],
+  });
 }
 
 /** What Gradle's merge gives: the app's and its libraries' permissions, less those that the app removes. */
@@ -49,6 +55,7 @@ function checkAndroid(main, basemap) {
     [`android: only our permissions (${permissions.join(', ')})`, sameSet(permissions, ANDROID_PERMISSIONS)],
     ['android: opens cityguide:// links', manifest.includes('android:scheme="cityguide"')],
     ['android: has a Japanese name', JAPANESE.test(read(main, 'res/values-b+ja/strings.xml'))],
+    ['android: draws edge to edge', read(main, 'res/values/styles.xml').includes('Theme.EdgeToEdge')],
     ['android: has an adaptive icon', existsSync(join(main, 'res/mipmap-anydpi-v26/ic_launcher.xml'))],
     ['android: has a splash image', existsSync(join(main, 'res/drawable-xxhdpi/splashscreen_logo.png'))],
     [
