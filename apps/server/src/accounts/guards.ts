@@ -6,6 +6,9 @@ import { findSessionUser } from './sessions';
 
 type Request = Pick<FastifyRequest, 'headers'>;
 
+/** Marks a call in the OpenAPI description as needing a token. */
+export const security = [{ bearer: [] }];
+
 export const notSignedIn = (): ApiError => new ApiError(401, 'unauthorized', 'Sign in to continue.');
 
 export function bearerToken({ headers }: Request): string {

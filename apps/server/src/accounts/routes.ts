@@ -12,7 +12,7 @@ import * as z from 'zod';
 import { ApiError } from '../errors';
 import type { Routes } from '../http/api';
 import { countAttempt, forgetAttempts } from './attempts';
-import { bearerToken, requireUser } from './guards';
+import { bearerToken, requireUser, security } from './guards';
 import { createMailer } from './mailer';
 import { createProvider } from './oidc';
 import { prepareResetMail, resetPassword } from './passwordReset';
@@ -53,20 +53,30 @@ const passwordRoutes: Routes = (api, services) => {
 
   api.get(
     '/auth/session',
-    { schema: { summary: 'Who the token belongs to', response: { 200: z.object({ user: userSchema }) } } },
+    {
+      schema: {
+        summary: 'Who the token belongs to',
+        security,
+        response: { 200: z.object({ user: userSchema }) },
+      },
+    },
     async (request) => ({ user: await requireUser(db, request) }),
   );
 
-  api.delete('/auth/session', { schema: { summary: 'Sign out' } }, async (request, reply) => {
+  api.delete('/auth/session', { schema: { summary: 'Sign out', security } }, async (request, reply) => {
     await endSession(db, bearerToken(request));
     return reply.code(204).send();
   });
 
-  api.delete('/auth/account', { schema: { summary: 'Delete my account' } }, async (request, reply) => {
-    const user = await requireUser(db, request);
-    await db.deleteFrom('users').where('id', '=', user.id).execute();
-    return reply.code(204).send();
-  });
+  api.delete(
+    '/auth/account',
+    { schema: { summary: 'Delete my account', security } },
+    async (request, reply) => {
+      const user = await requireUser(db, request);
+      await db.deleteFrom('users').where('id', '=', user.id).execute();
+      return reply.code(204).send();
+    },
+  );
 };
 
 const optionalRoutes: Routes = (api, services) => {

@@ -1,5 +1,5 @@
 import { redemptionAnswerSchema, redemptionRequestSchema } from '@city-guide/core/wire';
-import { optionalUser } from '../accounts/guards';
+import { optionalUser, security } from '../accounts/guards';
 import type { Routes } from '../http/api';
 import { redeem } from './redeem';
 
@@ -13,6 +13,7 @@ export const couponRoutes: Routes = (api, { db }) => {
       config: { rateLimit: { max: REDEMPTIONS_A_MINUTE, timeWindow: '1 minute' } },
       schema: {
         summary: 'Record the use of a coupon',
+        security: [{}, ...security],
         body: redemptionRequestSchema,
         response: { 200: redemptionAnswerSchema },
       },

@@ -8,7 +8,7 @@ import {
 } from '@city-guide/core/wire';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { requireUser } from '../accounts/guards';
+import { requireUser, security } from '../accounts/guards';
 import { ApiError } from '../errors';
 import type { Routes } from '../http/api';
 import { readSyncFeed } from './read';
@@ -39,6 +39,7 @@ export const syncRoutes: Routes = (api, { db }) => {
     {
       schema: {
         summary: "The user's library and redemptions: all, or what changed since a cursor",
+        security,
         querystring: z.object({ since: z.string().optional() }),
         response: { 200: syncFeedSchema },
       },
@@ -58,6 +59,7 @@ export const syncRoutes: Routes = (api, { db }) => {
       preValidation: refuseTooManyRecords,
       schema: {
         summary: "Merge records into the user's library",
+        security,
         body: syncRequestSchema,
         response: { 200: syncAnswerSchema },
       },
