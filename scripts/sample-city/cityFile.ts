@@ -11,6 +11,7 @@ export const CITY_FILE = {
   bounds: [southWest.lng, southWest.lat, northEast.lng, northEast.lat],
   start: { name: { ja: '夢凪駅', en: 'Yumenagi Station' }, ...onEarth(STATION_SQUARE) },
   osm: 'map.osm.pbf',
+  content: 'content.json',
   spotsFromOsm: false,
   seed: [],
   attribution: [],

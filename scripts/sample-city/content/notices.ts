@@ -1,0 +1,146 @@
+import type { Notice } from '@city-guide/core/wire';
+import { photoPath } from './place';
+
+type Entry = Omit<Notice, 'type' | 'oneTimeUse'> & { oneTimeUse?: boolean };
+
+const COUPONS: Entry[] = [
+  {
+    id: 'coupon-coffee',
+    publishAt: 'now-2h',
+    title: '喫茶みなと コーヒー1杯100円引き',
+    titleEn: '¥100 off a coffee at Kissa Minato',
+    body: `![湯気の立つコーヒー](${photoPath('coffee')})\n\n散策のひと休みに、自家焙煎の**夢凪ブレンド**はいかがですか。ご注文のときにクーポン画面をお見せください。`,
+    bodyEn: `![A steaming cup of coffee](${photoPath('coffee')})\n\nTake a break with a cup of house-roasted **Yumenagi Blend**. Show the coupon when you order.`,
+    couponCode: 'MINATO100',
+    couponTerms: 'お一人さま1回限り。店内でのご飲食に限ります。ほかの割引とは併用できません。',
+    couponTermsEn: 'Once per person, for drinks in the shop. Not valid with other offers.',
+    couponValidFrom: 'today-1',
+    couponValidTo: 'today+60 23:59',
+    oneTimeUse: true,
+    spotIds: ['cafe'],
+  },
+  {
+    id: 'coupon-castle',
+    publishAt: 'today-3 10:00',
+    title: '夢凪城・汐音園 入場料2割引',
+    titleEn: '20% off at the castle and Shion-en',
+    body: '期間中は**何度でも**使えます。\n\n- 夢凪城　500円 → 400円\n- 汐音園　300円 → 240円',
+    bodyEn:
+      'Use it **as often as you like** while it lasts.\n\n- Yumenagi Castle: ¥400, usually ¥500\n- Shion-en Garden: ¥240, usually ¥300',
+    couponCode: 'SHIRO20',
+    couponTerms: '1回につき4名さままで。入場券の購入時にご提示ください。',
+    couponTermsEn: 'Up to four people at a time. Show it when you buy your tickets.',
+    couponValidFrom: 'today-3',
+    couponValidTo: 'today+90 23:59',
+    spotIds: ['castle', 'garden'],
+  },
+  {
+    id: 'coupon-ending',
+    publishAt: 'today-6 11:00',
+    title: '凪ラーメン 味玉サービス',
+    titleEn: 'A free egg at Nagi Ramen',
+    body: 'ラーメンをご注文の方に、**味玉を1個**おつけします。',
+    bodyEn: 'Order any ramen and get **a seasoned egg** on the house.',
+    couponCode: 'AJITAMA',
+    couponTerms: 'お一人さま1回限り。なくなり次第終了します。',
+    couponTermsEn: 'Once per person, while eggs last.',
+    couponValidFrom: 'today-6',
+    couponValidTo: 'now+12h',
+    oneTimeUse: true,
+    spotIds: ['ramen'],
+  },
+  {
+    id: 'coupon-upcoming',
+    publishAt: 'today-2 09:00',
+    title: '月見堂 新作もなかを1個プレゼント',
+    titleEn: 'A free monaka at Tsukimido',
+    body: '新作**「塩もなか」**の発売を記念して、お買い上げの方に1個さしあげます。',
+    bodyEn: 'To mark the launch of our **sea-salt monaka**, get one free with a purchase.',
+    couponCode: 'MONAKA1',
+    couponTerms: '500円以上のお買い上げで、お一人さま1回限り。',
+    couponTermsEn: 'Once per person, when you spend ¥500 or more.',
+    couponValidFrom: 'today+5 10:00',
+    couponValidTo: 'today+35 18:00',
+    oneTimeUse: true,
+    spotIds: ['sweets'],
+  },
+  {
+    id: 'coupon-ended',
+    publishAt: 'today-25 10:00',
+    title: '港の朝市食堂 海鮮丼200円引き',
+    titleEn: '¥200 off a seafood bowl at the Market Canteen',
+    body: 'その朝に揚がった魚の海鮮丼を、お得にどうぞ。',
+    bodyEn: "Enjoy the morning's catch for less.",
+    couponCode: 'KAISEN200',
+    couponTerms: 'お一人さま1回限り。',
+    couponTermsEn: 'Once per person.',
+    couponValidFrom: 'today-25',
+    couponValidTo: 'today-2 14:00',
+    oneTimeUse: true,
+    spotIds: ['canteen'],
+  },
+];
+
+const NEWS: Entry[] = [
+  {
+    id: 'news-fireworks',
+    publishAt: 'now-5h',
+    title: '「みなと花火の夕べ」を開催します',
+    titleEn: 'Harbour Fireworks this Sunday',
+    body: `![港に上がる花火](${photoPath('fireworks')})\n\n日曜の19時から、夢凪港で花火を打ち上げます。おすすめの観覧場所は**「みなと公園」**です。\n\n## ご来場の方へ\n\n- 18時から21時まで、海岸通りが混み合います\n- BRTは増便して運行します\n- 荒天のときは中止します\n\nくわしくは[花火の案内ページ](https://example.com/yumenagi/fireworks)と[会場マップ](https://example.com/yumenagi/map)をご覧ください。`,
+    bodyEn: `![Fireworks over the harbour](${photoPath('fireworks')})\n\nFireworks start at 19:00 on Sunday. The best view is from **Minato Park**.\n\n## If you are coming\n\n- Kaigan Avenue is busy from 18:00 to 21:00\n- Extra BRT buses will run\n- Stormy weather cancels the show\n\nSee the [fireworks page](https://example.com/yumenagi/fireworks) and the [site map](https://example.com/yumenagi/map) for more.`,
+    spotIds: ['event-fireworks'],
+  },
+  {
+    id: 'news-parking',
+    publishAt: 'today-1 12:00',
+    title: '旧市街のお買い物で駐車料金が30分無料に',
+    titleEn: 'Shop in the old town and park free for 30 minutes',
+    body: '本町・蔵町の参加店でお買い物をすると、提携駐車場で使える**30分無料券**をお渡しします。\n\n1. 提携駐車場に車をとめる\n2. お会計のときに駐車券を見せる\n3. 出庫のときに無料券を精算機に入れる',
+    bodyEn:
+      'Participating shops in Honmachi and Kuramachi give customers a **30-minute free ticket** for partner car parks.\n\n1. Park at a partner car park\n2. Show your parking stub when you pay\n3. Put the free ticket in the machine as you leave',
+  },
+  {
+    id: 'news-shelters',
+    publishAt: 'today-8 09:00',
+    title: '避難場所は災害の種類ごとに確認を',
+    titleEn: 'Check which shelter suits which hazard',
+    body: '避難場所は、津波・洪水・地震など**災害の種類ごと**に指定されています。いちばん近い場所が安全とは限りません。\n\n> 夢凪市は架空のまちです。実際の避難には、お住まいの自治体の情報をご確認ください。',
+    bodyEn:
+      'Shelters are designated **for each kind of hazard**, such as tsunami, flood or earthquake. The nearest may not be the right one.\n\n> Yumenagi is an invented town. In a real emergency, follow your own local authority.',
+    spotIds: ['shelter-city-hall', 'shelter-tower'],
+  },
+  {
+    id: 'news-trial',
+    publishAt: 'today-20 10:00',
+    title: '月見川の堤防で社会実験がはじまりました',
+    titleEn: 'The riverside trial has begun',
+    body: 'キッチンカーやピクニック、小さな演奏会。川辺の新しい使い方を試しています。お散歩のついでにお立ち寄りください。',
+    bodyEn:
+      'Food trucks, picnics and small concerts: we are trying new ways to use the riverside. Drop by on your next walk.',
+    spotIds: ['zone-cafe', 'zone-picnic', 'zone-stage'],
+  },
+  {
+    id: 'news-expired',
+    publishAt: 'today-12 09:00',
+    expireAt: 'today-1 09:00',
+    title: '月見橋の夜間通行止めについて',
+    titleEn: 'Tsukimi Footbridge closed at night',
+    body: '欄干の塗り替えのため、22時から翌朝5時まで通行できません。',
+    bodyEn: 'The bridge is closed from 22:00 to 5:00 while its railings are painted.',
+  },
+  {
+    id: 'news-scheduled',
+    publishAt: 'today+7 10:00',
+    title: '凪待神社 例大祭の日程が決まりました',
+    titleEn: 'Dates set for the Nagimachi Shrine Festival',
+    body: '今年も船形の神輿がまちを練り歩きます。担ぎ手も募集しています。',
+    bodyEn: 'The boat-shaped portable shrine parades again this year, and bearers are welcome.',
+    spotIds: ['event-festival'],
+  },
+];
+
+export const NOTICES = [
+  ...COUPONS.map((entry) => ({ ...entry, type: 'coupon' })),
+  ...NEWS.map((entry) => ({ ...entry, type: 'news' })),
+];
