@@ -1,5 +1,13 @@
 import * as z from 'zod';
-import { CONTENT_KINDS, type ContentFeed, contentFeedSchema, type ContentItem, type ContentKind, contentSchemas, parkingProgramSchema } from '../wire';
+import {
+  CONTENT_KINDS,
+  type ContentFeed,
+  contentFeedSchema,
+  type ContentItem,
+  type ContentKind,
+  contentSchemas,
+  parkingProgramSchema,
+} from '../wire';
 
 /** A complete copy of the city's published content, as of its cursor. */
 export type Content = Omit<ContentFeed, 'reset' | 'removed' | 'serverTime'>;
@@ -33,7 +41,13 @@ export function readFeed(json: unknown): ReadFeed {
     }
     return items;
   }
-  const feed = { ...envelope, spots: valid('spots'), notices: valid('notices'), transportGuides: valid('transportGuides'), trialPrograms: valid('trialPrograms') };
+  const feed = {
+    ...envelope,
+    spots: valid('spots'),
+    notices: valid('notices'),
+    transportGuides: valid('transportGuides'),
+    trialPrograms: valid('trialPrograms'),
+  };
   return { feed, skipped };
 }
 
@@ -45,7 +59,8 @@ function merge<Item extends { id: string }>(held: Item[], changed: Item[], remov
   return [...byId.values()];
 }
 
-const keepIfEqual = <T>(held: T | undefined, next: T): T => (JSON.stringify(held) === JSON.stringify(next) ? (held as T) : next);
+const keepIfEqual = <T>(held: T | undefined, next: T): T =>
+  JSON.stringify(held) === JSON.stringify(next) ? (held as T) : next;
 
 /** The copy after a feed. Whatever did not change keeps its identity, the whole copy included. */
 export function applyFeed(held: Content | null, feed: ContentFeed): Content {
@@ -53,7 +68,7 @@ export function applyFeed(held: Content | null, feed: ContentFeed): Content {
   const next: Content = {
     cursor: feed.cursor,
     city: keepIfEqual(base?.city, feed.city),
-    parkingProgram: keepIfEqual(base?.parkingProgram, feed.parkingProgram),
+    parkingProgram: feed.parkingProgram ?? base?.parkingProgram ?? null,
     spots: merge(base?.spots ?? [], feed.spots, feed.removed.spots),
     notices: merge(base?.notices ?? [], feed.notices, feed.removed.notices),
     transportGuides: merge(base?.transportGuides ?? [], feed.transportGuides, feed.removed.transportGuides),
@@ -66,5 +81,13 @@ export function applyFeed(held: Content | null, feed: ContentFeed): Content {
 /** Only the city and its shelters. It has no cursor, so the next sync fetches everything. */
 export function sheltersOnly({ city, spots }: Pick<Content, 'city' | 'spots'>): Content {
   const shelters = spots.filter((spot) => spot.category === 'shelter');
-  return { cursor: '', city, spots: shelters, notices: [], transportGuides: [], trialPrograms: [], parkingProgram: null };
+  return {
+    cursor: '',
+    city,
+    spots: shelters,
+    notices: [],
+    transportGuides: [],
+    trialPrograms: [],
+    parkingProgram: null,
+  };
 }

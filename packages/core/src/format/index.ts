@@ -29,7 +29,12 @@ const DATE_PATTERNS = {
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** An instant as the city's clocks show it, whatever the device's zone. */
-export function formatInCity(instant: number | string, style: DateStyle, language: Language, utcOffset: string): string {
+export function formatInCity(
+  instant: number | string,
+  style: DateStyle,
+  language: Language,
+  utcOffset: string,
+): string {
   const wallClock = new UTCDate(new Date(instant).getTime() + offsetMs(utcOffset));
   return format(wallClock, DATE_PATTERNS[style][language], language === 'ja' ? { locale: ja } : {});
 }

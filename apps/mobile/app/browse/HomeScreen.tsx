@@ -1,0 +1,12 @@
+// HANDOVER
+
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/Screen';
+
+export function HomeScreen(): ReactElement {
+  return (
+    <Screen title="Home" tab>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { SpotDetailScreen } from './SpotDetailScreen';
+
+export const browseScreens = {
+  SpotDetail: { screen: SpotDetailScreen, linking: 'spots/:id' },
+};

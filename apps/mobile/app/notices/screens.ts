@@ -1,0 +1,5 @@
+import { NoticeDetailScreen } from './NoticeDetailScreen';
+
+export const noticesScreens = {
+  NoticeDetail: { screen: NoticeDetailScreen, linking: 'notices/:id' },
+};

@@ -1,0 +1,12 @@
+// HANDOVER
+
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/Screen';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen title="Settings" tab>
+      {null}
+    </Screen>
+  );
+}

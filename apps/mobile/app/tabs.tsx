@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TabBar } from '@/components/TabBar';
+import { HomeScreen } from './browse/HomeScreen';
+import { MapScreen } from './browse/MapScreen';
+import { FavoritesScreen } from './library/FavoritesScreen';
+import { NoticesScreen } from './notices/NoticesScreen';
+import { SettingsScreen } from './settings/SettingsScreen';
+
+export const Tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screens: {
+    Home: { screen: HomeScreen, linking: '' },
+    Map: {
+      screen: MapScreen,
+      linking: { path: 'map', parse: { coupons: (value: string): boolean => value === 'true' } },
+    },
+    Favorites: { screen: FavoritesScreen, linking: 'favorites' },
+    Notices: { screen: NoticesScreen, linking: 'notices' },
+    Settings: { screen: SettingsScreen, linking: 'settings' },
+  },
+});

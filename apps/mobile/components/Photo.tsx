@@ -1,0 +1,60 @@
+import { Image } from 'expo-image';
+import { type ReactElement, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { toAbsoluteUrl } from '@/api/client';
+import type { IconName } from '@/constants/icons';
+import { useColors, useScheme } from '@/hooks/useTheme';
+import { Icon } from './Icon';
+
+interface PhotoProps {
+  url: string | undefined;
+  /** Shown on a tint while the photo loads, and if it is missing or broken. */
+  icon: IconName;
+  tint?: string;
+  iconSize?: number;
+  /** Leave it out where the text beside the photo says it all. */
+  label?: string;
+  fit?: 'cover' | 'contain';
+  style: StyleProp<ViewStyle>;
+}
+
+export function Photo({
+  url,
+  icon,
+  tint,
+  iconSize = 24,
+  label = '',
+  fit = 'cover',
+  style,
+}: PhotoProps): ReactElement {
+  const colors = useColors();
+  const dark = useScheme() === 'dark';
+  const [brokenUrl, setBrokenUrl] = useState<string>();
+  return (
+    <View
+      style={[
+        styles.frame,
+        { backgroundColor: tint ? `${tint}${dark ? '55' : '1A'}` : colors.subtle },
+        style,
+      ]}
+    >
+      <Icon name={icon} size={iconSize} tint={dark ? colors.text : tint} />
+      {url !== undefined && url !== brokenUrl && (
+        <Image
+          source={{ uri: toAbsoluteUrl(url) }}
+          recyclingKey={url}
+          alt={label}
+          accessible={label !== ''}
+          contentFit={fit}
+          cachePolicy="memory-disk"
+          onError={() => setBrokenUrl(url)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

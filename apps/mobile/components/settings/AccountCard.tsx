@@ -1,0 +1,6 @@
+// HANDOVER
+import type { ReactElement } from 'react';
+
+export function AccountCard(): ReactElement | null {
+  return null;
+}

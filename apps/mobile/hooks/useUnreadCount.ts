@@ -1,0 +1,4 @@
+// HANDOVER
+export function useUnreadCount(): number {
+  return 0;
+}

@@ -1,0 +1,32 @@
+const UNBUILT = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@rnmapbox',
+  '@gorhom',
+  '@shopify',
+  '@sentry/react-native',
+  'uuid',
+  'markdown-it-cjk-friendly',
+  'get-east-asian-width',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['**/*.test.ts?(x)'],
+  testTimeout: 120_000,
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@rnmapbox/maps/setup-jest',
+    './test/setup/nativeModules.ts',
+  ],
+  setupFilesAfterEnv: ['./test/setup/eachTest.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNBUILT.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+  ],
+};

@@ -1,0 +1,4 @@
+// HANDOVER
+import { defineTexts } from './defineTexts';
+
+export const account = defineTexts({}, {});

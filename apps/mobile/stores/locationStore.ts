@@ -1,0 +1,126 @@
+import { isWithin, type LatLng } from '@city-guide/core/geo';
+import type { City } from '@city-guide/core/wire';
+import * as Location from 'expo-location';
+import { create } from 'zustand';
+import { IS_PREVIEW } from '@/constants/config';
+import { watchPosition } from '@/utils/position';
+import { reportError } from '@/utils/reportError';
+import { onForeground } from './connectionStore';
+import { useContent } from './contentStore';
+
+export interface DevicePosition extends LatLng {
+  /** By the device's clock, in milliseconds. */
+  time: number;
+  accuracyM: number | null;
+  speedMps: number | null;
+  headingDeg: number | null;
+}
+
+interface LocationState {
+  /** `checking` only until the first answer from the system. */
+  permission: 'checking' | 'undetermined' | 'granted' | 'denied';
+  /** What the device last reported. */
+  reported: DevicePosition | null;
+  /** Where the app takes the user to be: `reported`, or the simulated position. */
+  position: DevicePosition | null;
+  simulated: boolean;
+}
+
+export const useLocation = create<LocationState>(() => ({
+  permission: 'checking',
+  reported: null,
+  position: null,
+  simulated: false,
+}));
+
+let stopWatching: Promise<() => void> | null = null;
+
+/** Nobody is really in the sample town, so the preview stands at its start, unless permission is denied. */
+function simulatedPosition(city: City | undefined, reported: DevicePosition | null): DevicePosition | null {
+  if (!IS_PREVIEW || !city?.sample || (reported && isWithin(reported, city.bounds))) return null;
+  const { position, simulated } = useLocation.getState();
+  return simulated
+    ? position
+    : {
+        lat: city.start.lat,
+        lng: city.start.lng,
+        time: Date.now(),
+        accuracyM: 5,
+        speedMps: null,
+        headingDeg: null,
+      };
+}
+
+function update(change: Partial<Pick<LocationState, 'permission' | 'reported'>>): void {
+  const { permission, reported } = { ...useLocation.getState(), ...change };
+  if (permission === 'denied' || permission === 'checking') {
+    useLocation.setState({ permission, reported: null, position: null, simulated: false });
+    return;
+  }
+  const simulated = simulatedPosition(useContent.getState().content?.city, reported);
+  useLocation.setState({
+    permission,
+    reported,
+    position: simulated ?? reported,
+    simulated: simulated !== null,
+  });
+}
+
+/** iOS gives -1 for a speed or heading that it does not know, and browsers null or NaN. */
+const known = (value: number | null): number | null => (value !== null && value >= 0 ? value : null);
+
+function receive({ coords, timestamp }: Location.LocationObject): void {
+  const { latitude: lat, longitude: lng, accuracy, speed, heading } = coords;
+  update({
+    reported: {
+      lat,
+      lng,
+      time: timestamp,
+      accuracyM: known(accuracy),
+      speedMps: known(speed),
+      headingDeg: known(heading),
+    },
+  });
+}
+
+function stopWatch(): void {
+  stopWatching?.then((stop) => stop()).catch(reportError);
+  stopWatching = null;
+}
+
+function applyPermission({ status }: Location.LocationPermissionResponse): void {
+  update({ permission: status });
+  stopWatch();
+  if (status !== 'granted') return;
+  stopWatching = watchPosition(false, receive);
+  stopWatching.catch(reportError);
+  Location.getLastKnownPositionAsync()
+    .then((last) => last && !useLocation.getState().reported && receive(last))
+    .catch(reportError);
+}
+
+function permissionUnavailable(error: unknown): void {
+  reportError(error);
+  update({ permission: 'denied' });
+}
+
+const checkPermission = (): Promise<void> =>
+  Location.getForegroundPermissionsAsync().then(applyPermission, permissionUnavailable);
+
+/** Shows the system's question if it may still be asked, and starts the position request afresh. */
+export const requestLocation = (): Promise<void> =>
+  Location.requestForegroundPermissionsAsync().then(applyPermission, permissionUnavailable);
+
+/** Follows the position if that is allowed already. It never asks. */
+export function startLocation(): () => void {
+  const stopForeground = onForeground(checkPermission);
+  const stopCity = useContent.subscribe(
+    ({ content }, before) => content?.city !== before.content?.city && update({}),
+  );
+  void checkPermission();
+  return () => {
+    stopForeground();
+    stopCity();
+    stopWatch();
+  };
+}

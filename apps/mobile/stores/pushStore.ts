@@ -1,0 +1,2 @@
+// HANDOVER
+export const startPush = (): (() => void) => () => undefined;

@@ -1,0 +1,2 @@
+// HANDOVER
+export const startRedemptions = (): (() => void) => () => undefined;

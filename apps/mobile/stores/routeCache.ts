@@ -1,0 +1,2 @@
+// HANDOVER
+export async function clearRouteCache(): Promise<void> {}

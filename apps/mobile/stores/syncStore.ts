@@ -1,0 +1,2 @@
+// HANDOVER
+export const startSync = (): (() => void) => () => undefined;

@@ -1,0 +1,2 @@
+// HANDOVER
+export const startTrip = (): (() => void) => () => undefined;

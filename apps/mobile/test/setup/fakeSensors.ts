@@ -1,0 +1,29 @@
+import { device, listen, listeners, toLocationObject } from '../device';
+
+const permission = () => ({
+  status: device.locationPermission,
+  granted: device.locationPermission === 'granted',
+  canAskAgain: device.locationPermission !== 'denied',
+});
+
+export const location = {
+  Accuracy: { Balanced: 3, High: 4, Highest: 5, BestForNavigation: 6 },
+  getForegroundPermissionsAsync: async () => permission(),
+  requestForegroundPermissionsAsync: jest.fn(async () => {
+    if (device.locationPermission === 'undetermined') device.locationPermission = device.locationAnswer;
+    return permission();
+  }),
+  getLastKnownPositionAsync: async () => null,
+  watchPositionAsync: async (_options: unknown, listener: (position: unknown) => void) => {
+    if (device.position) listener(toLocationObject(device.position));
+    return listen(listeners.position, listener);
+  },
+};
+
+export const netInfo = {
+  configure: () => {},
+  addEventListener: (listener: (state: { isConnected: boolean }) => void) => {
+    listener({ isConnected: device.online });
+    return listen(listeners.network, listener).remove;
+  },
+};

@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+
+/** Readable by background tasks, and left out of backups so that another phone is another device. */
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const readSecret = (key: string): Promise<string | null> => SecureStore.getItemAsync(key, OPTIONS);
+
+export const writeSecret = (key: string, value: string): Promise<void> =>
+  SecureStore.setItemAsync(key, value, OPTIONS);
+
+export const deleteSecret = (key: string): Promise<void> => SecureStore.deleteItemAsync(key, OPTIONS);

@@ -1,0 +1,7 @@
+import { i18n } from '@/languages';
+import { showToast } from './toast';
+
+/** A page cannot open the browser's settings, so it says where they are. */
+export async function openSystemSettings(): Promise<void> {
+  showToast(i18n.t('common.browserSettings'), { tone: 'info' });
+}
