@@ -1,7 +1,7 @@
 import { defineConfig } from 'tsdown';
 
 export default defineConfig({
-  entry: ['src/cli.ts'],
+  entry: { cli: 'src/cli.ts', importProcess: 'src/import/importProcess.ts' },
   outDir: '../../dist/server',
   platform: 'node',
   target: 'node20',

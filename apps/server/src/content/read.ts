@@ -73,6 +73,16 @@ export function findContent<Kind extends ContentKind>(
   return findStored(db, kind, id);
 }
 
+/** Those of a few hundred ids that exist, in no order. */
+export async function findContents<Kind extends ContentKind>(
+  db: Database,
+  kind: Kind,
+  ids: string[],
+): Promise<StoredContent<ContentItem<Kind>>[]> {
+  const rows = ids.length > 0 ? await selectStored(db, kind).where('id', 'in', ids).execute() : [];
+  return rows.map(toStored<ContentItem<Kind>>);
+}
+
 export function findParkingProgram(db: Database): Promise<StoredContent<ParkingProgram> | undefined> {
   return findStored(db, 'parkingProgram', PARKING_PROGRAM_ID);
 }

@@ -37,8 +37,12 @@ export async function listen(api: Api, address: Address): Promise<string> {
   await api.listen(address).catch((error: unknown) => {
     throw cannotListen(address, error);
   });
-  const host = ['0.0.0.0', '::'].includes(address.host) ? 'localhost' : address.host;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${(api.server.address() as AddressInfo).port}`;
+  return urlOf({ host: address.host, port: (api.server.address() as AddressInfo).port });
+}
+
+export function urlOf({ host, port }: Address): string {
+  const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host;
+  return `http://${isIPv6(name) ? `[${name}]` : name}:${port}`;
 }
 
 /** Takes no new connections, and ends once the requests under way are answered. */

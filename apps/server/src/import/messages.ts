@@ -80,6 +80,10 @@ export const fileMessages = {
     en: `Two columns are headed "${quote(heading)}" and they differ. Rename or delete one.`,
     ja: `「${quote(heading)}」の列が2つあり、内容が異なります。どちらかを削除するか、見出しを変えてください。`,
   }),
+  outOfMemory: {
+    en: 'The file needs too much memory to read. Split it, or save it as CSV.',
+    ja: 'ファイルの読み込みに必要なメモリが足りません。分割するか、CSVで保存してください。',
+  },
   nothingUsable: {
     en: 'No row of the file can be imported, so nothing was changed.',
     ja: '取り込める行がないため、何も変更していません。',

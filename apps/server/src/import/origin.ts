@@ -23,7 +23,5 @@ export function toKnownSpot({ item, revision, source, sourceKey }: StoredContent
 export const sourceOf = (category: Category, fileName: string): string =>
   `${category}/${basename(fileName).normalize()}`;
 
-export const sourceFileName = (source: string): string => source.slice(source.indexOf('/') + 1);
-
 export const isInCategory = ({ item, source }: KnownSpot, category: Category): boolean =>
   item.category === category || (source?.startsWith(`${category}/`) ?? false);

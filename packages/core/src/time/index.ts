@@ -26,3 +26,8 @@ export function cityDate(ms: number, utcOffset: string): string {
 export function cityWeekday(ms: number, utcOffset: string): number {
   return new Date(ms + offsetMs(utcOffset)).getUTCDay();
 }
+
+/** An instant on the city's clock, such as 2030-04-25T09:00:00+09:00. */
+export function toCityIso(ms: number, utcOffset: string): string {
+  return toIso(ms + offsetMs(utcOffset)).replace(/(\.000)?Z$/, utcOffset);
+}

@@ -91,8 +91,3 @@ export function readDate(cell: string): WrittenDate | undefined {
   }
   return undefined;
 }
-
-/** An instant on the city's clock, such as 2030-04-25T09:00:00+09:00. */
-export function toCityIso(ms: number, utcOffset: string): string {
-  return new Date(ms + offsetMs(utcOffset)).toISOString().replace(/(\.000)?Z$/, utcOffset);
-}

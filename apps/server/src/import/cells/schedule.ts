@@ -1,8 +1,8 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, offsetMs, SECOND_MS } from '@city-guide/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, offsetMs, SECOND_MS, toCityIso } from '@city-guide/core/time';
 import type { Spot } from '@city-guide/core/wire';
 import { rowMessages, RowProblem } from '../messages';
 import type { Row } from '../row';
-import { readDate, readTime, toCityIso, type WrittenDate } from './dates';
+import { readDate, readTime, type WrittenDate } from './dates';
 
 const END_OF_DAY_MS = DAY_MS - SECOND_MS;
 

@@ -1,0 +1,2 @@
+export * from './importReport';
+export * from './records';
