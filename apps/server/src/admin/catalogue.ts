@@ -1,7 +1,8 @@
 import type { ContentKind, Notice, Spot, TransportGuide, TrialProgram } from '@city-guide/core/wire';
 import * as z from 'zod';
-import { inPages, readPosition } from '../content/read';
+import { readPosition } from '../content/read';
 import type { Database } from '../db/database';
+import { inPages } from '../db/transactions';
 
 const SORT_FIELDS = ['name', 'category', 'published', 'updatedAt', 'startsAt'] as const;
 type SortField = (typeof SORT_FIELDS)[number];
@@ -23,8 +24,14 @@ interface Card extends Record<SortField, string | number> {
 
 type AnyItem = Partial<Spot & Notice & TransportGuide & TrialProgram>;
 
+const KATAKANA_OFFSET = 0x60;
+
 /** Width, case and the two kana do not tell words apart. */
-const fold = (text: string): string => foldForSearch(text);
+const fold = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
 
 function toCard(id: string, item: AnyItem, draft: number, revision: number): Card {
   const { name, nameKana, nameEn, aliases = [], address, phone, title, titleEn, couponCode } = item;
@@ -88,7 +95,9 @@ export class Catalogue {
       .where('kind', '=', this.kind)
       .where('revision', '>', isSameHistory ? this.#position.counter : -1)
       .orderBy('id');
-    for await (const rows of inPages((after, limit) => saved.where('id', '>', after).limit(limit).execute())) {
+    for await (const rows of inPages((after, limit) =>
+      saved.where('id', '>', after).limit(limit).execute(),
+    )) {
       for (const { id, data, draft, revision } of rows) {
         if (data === null) cards.delete(id);
         else cards.set(id, toCard(id, JSON.parse(data) as AnyItem, draft, revision));

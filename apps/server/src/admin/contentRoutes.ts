@@ -70,10 +70,14 @@ function serveWrites(api: Api, { db, folder }: Services, kind: ContentKind): voi
     return saveRecord(db, kind, request.params.id, request.body);
   });
 
-  api.post(`/${kind}/publish`, { schema: { body: z.object({ ids, published: z.boolean() }) } }, async (request, reply) => {
-    await setPublished(db, kind, request.body.ids, request.body.published);
-    return reply.code(204).send();
-  });
+  api.post(
+    `/${kind}/publish`,
+    { schema: { body: z.object({ ids, published: z.boolean() }) } },
+    async (request, reply) => {
+      await setPublished(db, kind, request.body.ids, request.body.published);
+      return reply.code(204).send();
+    },
+  );
 
   const querystring = z.object({ revision: z.coerce.number().int() });
   api.delete(`/${kind}/:id`, { schema: { params, querystring } }, async (request, reply) => {

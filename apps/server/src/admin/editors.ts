@@ -13,7 +13,11 @@ export async function addEditor(db: Database, credentials: Credentials): Promise
   if (!account) return void (await createAccount(db, credentials, 'editor'));
   const password_hash = await hashPassword(credentials.password);
   await inTransaction(db, async (trx) => {
-    await trx.updateTable('users').set({ role: 'editor', password_hash }).where('id', '=', account.id).execute();
+    await trx
+      .updateTable('users')
+      .set({ role: 'editor', password_hash })
+      .where('id', '=', account.id)
+      .execute();
     await trx.deleteFrom('sessions').where('user_id', '=', account.id).execute();
   });
 }
@@ -31,6 +35,11 @@ export async function removeEditor(db: Database, email: string): Promise<boolean
 }
 
 export async function listEditors(db: Database): Promise<string[]> {
-  const rows = await db.selectFrom('users').select('email').where('role', '=', 'editor').orderBy('email').execute();
+  const rows = await db
+    .selectFrom('users')
+    .select('email')
+    .where('role', '=', 'editor')
+    .orderBy('email')
+    .execute();
   return rows.flatMap(({ email }) => email ?? []);
 }

@@ -26,7 +26,9 @@ export async function findRecords<Kind extends ContentKind>(
   kind: Kind,
   ids: string[],
 ): Promise<AdminRecord<ContentItem<Kind>>[]> {
-  const found = new Map((await findContents(db, kind, ids)).map((stored) => [stored.item.id, toRecord(stored)]));
+  const found = new Map(
+    (await findContents(db, kind, ids)).map((stored) => [stored.item.id, toRecord(stored)]),
+  );
   return ids.flatMap((id) => found.get(id) ?? []);
 }
 
@@ -47,13 +49,25 @@ function toEntry(kind: ContentKind, id: string, edit: Edit | AdminRecord): Conte
 }
 
 /** Refused with 409 unless the edit's revision is the stored one. */
-export async function saveRecord(db: Database, kind: ContentKind, id: string, edit: Edit): Promise<AdminRecord> {
+export async function saveRecord(
+  db: Database,
+  kind: ContentKind,
+  id: string,
+  edit: Edit,
+): Promise<AdminRecord> {
   const entry = toEntry(kind, id, edit);
   const revision = await saveContent(db, { [kind]: [entry] });
   return toRecord({ item: entry.item, draft: !edit.published, revision });
 }
 
-export async function setPublished(db: Database, kind: ContentKind, ids: string[], published: boolean): Promise<void> {
+export async function setPublished(
+  db: Database,
+  kind: ContentKind,
+  ids: string[],
+  published: boolean,
+): Promise<void> {
   const toChange = (await findRecords(db, kind, ids)).filter((record) => record.published !== published);
-  await saveContent(db, { [kind]: toChange.map((record) => toEntry(kind, record.id, { ...record, published })) });
+  await saveContent(db, {
+    [kind]: toChange.map((record) => toEntry(kind, record.id, { ...record, published })),
+  });
 }

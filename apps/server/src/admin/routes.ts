@@ -16,7 +16,8 @@ const editorRoutes: Routes = async (api, services) => {
     await requireEditor(services.db, request);
   });
   api.get('/city', () => services.folder.city);
-  for (const register of [contentEditingRoutes, redemptionRoutes, uploadRoutes]) await register(api, services);
+  for (const register of [contentEditingRoutes, redemptionRoutes, uploadRoutes])
+    await register(api, services);
 };
 
 export const adminRoutes: Routes = async (api, services) => {

@@ -31,7 +31,7 @@ async function receive(request: FastifyRequest, maxBytes: number, tooLarge: stri
   if (Number(request.headers['content-length']) > maxBytes + FIELD_BYTES) throw refusal;
   const limits = { fileSize: maxBytes, fieldSize: FIELD_BYTES, files: 1, fields: 1 };
   let field = '';
-  for await (const part of request.parts({ limits, throwFileSizeLimit: false })) {
+  for await (const part of request.parts({ limits })) {
     if (part.type === 'field') field = String(part.value);
     else {
       const bytes = await part.toBuffer();
@@ -43,7 +43,7 @@ async function receive(request: FastifyRequest, maxBytes: number, tooLarge: stri
 }
 
 export const uploadRoutes: Routes = async (api, { db, dataDir, env, folder }) => {
-  await api.register(multipart);
+  await api.register(multipart, { throwFileSizeLimit: false });
 
   api.post('/photos', async (request, reply) => {
     const tooLarge = `The photo is larger than ${MAX_PHOTO_BYTES / MEGABYTE} MB.`;
@@ -57,7 +57,11 @@ export const uploadRoutes: Routes = async (api, { db, dataDir, env, folder }) =>
 
   api.post('/imports', { schema: { querystring: importQuerySchema } }, async (request, reply) => {
     const { query } = request;
-    const { bytes, fileName, field } = await receive(request, MAX_FILE_BYTES, fileMessages.tooLarge[query.language]);
+    const { bytes, fileName, field } = await receive(
+      request,
+      MAX_FILE_BYTES,
+      fileMessages.tooLarge[query.language],
+    );
     const run = (): Promise<string> =>
       importElsewhere({ ...query, bytes, fileName, database, keep: field.split(/\r?\n/) });
     const report = lastImport.then(run, run);

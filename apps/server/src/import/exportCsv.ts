@@ -50,7 +50,10 @@ const COLUMNS: [heading: string, cell: (spot: Spot, utcOffset: string) => Cell][
   ['終了日時', (spot, utcOffset) => instantCell(spot.eventEnd, utcOffset)],
   ['収容台数', (spot) => spot.parkingCapacity],
   ['駐車券発行', (spot) => Number(spot.issuesFreeParking)],
-  ...HAZARD_KINDS.map((kind): (typeof COLUMNS)[number] => [HAZARD_HEADINGS[kind], (spot) => hazardCell(spot, kind)]),
+  ...HAZARD_KINDS.map((kind): (typeof COLUMNS)[number] => [
+    HAZARD_HEADINGS[kind],
+    (spot) => hazardCell(spot, kind),
+  ]),
 ];
 
 // Text is always quoted, or a spreadsheet that splits at semicolons could find a formula inside a cell.

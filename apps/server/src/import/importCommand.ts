@@ -38,7 +38,9 @@ function print(plan: ImportPlan, options: ImportOptions): void {
   const spots = plan.rows.map(({ spot }) => spot);
   const rows = (remarks: typeof skipped) => remarks.map(({ row, reason }) => ({ row, reason }));
   // The further lists appear only when they have something to say.
-  const others = Object.entries({ warnings: rows(warnings), left, notes }).filter(([, list]) => list.length > 0);
+  const others = Object.entries({ warnings: rows(warnings), left, notes }).filter(
+    ([, list]) => list.length > 0,
+  );
   console.log(JSON.stringify({ spots, skipped: rows(skipped), ...Object.fromEntries(others) }));
 }
 
@@ -60,7 +62,9 @@ export async function runImport(fileName: string, options: ImportOptions): Promi
     print(plan, options);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    throw new CommandError('An editor saved one of these spots meanwhile, so nothing was changed. Run it again.');
+    throw new CommandError(
+      'An editor saved one of these spots meanwhile, so nothing was changed. Run it again.',
+    );
   } finally {
     await services?.db.destroy();
   }

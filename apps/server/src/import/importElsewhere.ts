@@ -15,9 +15,7 @@ export interface ImportJob extends PlanOptions {
 }
 
 export type ImportOutcome =
-  | { reportJson: string }
-  | { refusal: ConstructorParameters<typeof ApiError> }
-  | { failure: string };
+  { reportJson: string } | { refusal: ConstructorParameters<typeof ApiError> } | { failure: string };
 
 const HEAP_MEGABYTES = 1024;
 const IS_SOURCE = import.meta.url.endsWith('.ts');

@@ -6,7 +6,10 @@ import { applyImport, previewImport } from './importFile';
 import { FileError } from './messages';
 import { toReport } from './report';
 
-async function runOn(db: Database, { bytes, database, language, digest, ...options }: ImportJob): Promise<string> {
+async function runOn(
+  db: Database,
+  { bytes, database, language, digest, ...options }: ImportJob,
+): Promise<string> {
   const plan = await previewImport(db, bytes, { ...options, city: database.city });
   const report = toReport(plan, language);
   if (digest !== undefined) {
@@ -22,7 +25,8 @@ async function run(job: ImportJob): Promise<ImportOutcome> {
   try {
     return { reportJson: await runOn(db, job) };
   } catch (error) {
-    const refusal = error instanceof FileError ? new ApiError(422, 'bad_file', error.said[job.language]) : error;
+    const refusal =
+      error instanceof FileError ? new ApiError(422, 'bad_file', error.said[job.language]) : error;
     if (!(refusal instanceof ApiError)) throw error;
     return { refusal: [refusal.statusCode, refusal.code, refusal.message] };
   } finally {

@@ -1,0 +1,42 @@
+import { inLanguage } from '@city-guide/core/text';
+import LocalParking from '@mui/icons-material/LocalParking';
+import UploadFile from '@mui/icons-material/UploadFileOutlined';
+import { Typography } from '@mui/material';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AppBar, Layout, Menu, TitlePortal, useTranslate } from 'react-admin';
+import { useCity, useLanguage } from '../hooks/useCity';
+
+function OfficeBar(): ReactElement {
+  const [city, language, translate] = [useCity(), useLanguage(), useTranslate()];
+  const name = city ? inLanguage(language, city.name.ja, city.name.en) : '';
+  useEffect(() => {
+    document.documentElement.lang = language;
+    document.title = `${name} ${translate('app.title')}`;
+  }, [language, name, translate]);
+  return (
+    <AppBar>
+      <TitlePortal />
+      <Typography noWrap sx={{ mx: 2, display: { xs: 'none', md: 'block' } }}>
+        {name}
+      </Typography>
+    </AppBar>
+  );
+}
+
+function OfficeMenu(): ReactElement {
+  return (
+    <Menu>
+      <Menu.ResourceItems />
+      <Menu.Item to="/parking" primaryText="parking.title" leftIcon={<LocalParking />} />
+      <Menu.Item to="/import" primaryText="import.title" leftIcon={<UploadFile />} />
+    </Menu>
+  );
+}
+
+export function OfficeLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Layout appBar={OfficeBar} menu={OfficeMenu}>
+      {children}
+    </Layout>
+  );
+}

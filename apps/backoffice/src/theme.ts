@@ -1,0 +1,41 @@
+import { defaultDarkTheme, defaultLightTheme, type RaThemeOptions } from 'react-admin';
+
+/** The app's orange for pins, and its shades that are readable as text on each ground. */
+export const ACCENT = { pin: '#E8590C', onLight: '#C4470A', onDark: '#FF8A4C' };
+
+const fontFamily = 'system-ui, "Hiragino Sans", "Yu Gothic UI", Meiryo, "Noto Sans CJK JP", sans-serif';
+
+function withAccent(
+  base: RaThemeOptions,
+  main: string,
+  background: { default: string; paper: string },
+): RaThemeOptions {
+  const outlined = {
+    defaultProps: { variant: 'outlined', margin: 'dense', size: 'small', fullWidth: true },
+  } as const;
+  return {
+    ...base,
+    palette: { mode: base.palette?.mode, primary: { main }, secondary: { main }, background },
+    shape: { borderRadius: 8 },
+    typography: { ...base.typography, fontFamily, button: { textTransform: 'none', fontWeight: 600 } },
+    components: {
+      ...base.components,
+      MuiTextField: outlined,
+      MuiFormControl: outlined,
+      MuiCard: { defaultProps: { variant: 'outlined' } },
+      MuiAppBar: { defaultProps: { elevation: 0 } },
+      RaMenuItemLink: {
+        styleOverrides: { root: { '&.RaMenuItemLink-active': { color: main, fontWeight: 600 } } },
+      },
+    },
+  };
+}
+
+export const lightTheme = withAccent(defaultLightTheme, ACCENT.onLight, {
+  default: '#FAFAFA',
+  paper: '#FFFFFF',
+});
+export const darkTheme = withAccent(defaultDarkTheme, ACCENT.onDark, {
+  default: '#121212',
+  paper: '#1E1E1E',
+});
