@@ -14,13 +14,15 @@ const UNBUILT = [
   'standard-navigation',
 ];
 
+process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
+
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 120_000,
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
-    '@rnmapbox/maps/setup-jest',
+    './test/setup/mapbox.ts',
     './test/setup/nativeModules.ts',
   ],
   setupFilesAfterEnv: ['./test/setup/eachTest.ts'],

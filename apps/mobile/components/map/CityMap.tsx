@@ -1,8 +1,9 @@
-// HANDOVER
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { mapboxToken } from './mapbox/access';
+import { MapboxSurface } from './mapbox/MapboxSurface';
+import { MapFrame } from './MapFrame';
 import type { CityMapProps } from './types';
 
-export function CityMap({ style }: CityMapProps): ReactElement {
-  return <View style={[{ flex: 1 }, style]} />;
+export function CityMap(props: CityMapProps): ReactElement {
+  return <MapFrame {...props} Surface={mapboxToken() ? MapboxSurface : null} />;
 }

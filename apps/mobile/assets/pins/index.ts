@@ -1,0 +1,32 @@
+// Written by scripts/draw-pins.mjs.
+import type { ImageSourcePropType } from 'react-native';
+
+export const PIN_IMAGES: Record<string, ImageSourcePropType> = {
+  heading: require('./heading.png'),
+  pin_event: require('./pin_event.png'),
+  glyph_event: require('./glyph_event.png'),
+  pin_shop: require('./pin_shop.png'),
+  glyph_shop: require('./glyph_shop.png'),
+  pin_sightseeing: require('./pin_sightseeing.png'),
+  glyph_sightseeing: require('./glyph_sightseeing.png'),
+  pin_townwalk: require('./pin_townwalk.png'),
+  glyph_townwalk: require('./glyph_townwalk.png'),
+  pin_shelter: require('./pin_shelter.png'),
+  glyph_shelter: require('./glyph_shelter.png'),
+  pin_parking: require('./pin_parking.png'),
+  glyph_parking: require('./glyph_parking.png'),
+  pin_issuing_shop: require('./pin_issuing_shop.png'),
+  glyph_issuing_shop: require('./glyph_issuing_shop.png'),
+  pin_trial_zone: require('./pin_trial_zone.png'),
+  glyph_trial_zone: require('./glyph_trial_zone.png'),
+  pin_bike_rental: require('./pin_bike_rental.png'),
+  glyph_bike_rental: require('./glyph_bike_rental.png'),
+  pin_loop_bus: require('./pin_loop_bus.png'),
+  glyph_loop_bus: require('./glyph_loop_bus.png'),
+  pin_brt: require('./pin_brt.png'),
+  glyph_brt: require('./glyph_brt.png'),
+  pin_myspot: require('./pin_myspot.png'),
+  glyph_myspot: require('./glyph_myspot.png'),
+  pin_destination: require('./pin_destination.png'),
+  glyph_destination: require('./glyph_destination.png'),
+};

@@ -1,0 +1,84 @@
+import { type LatLng, type Position, toLatLng, toPosition } from '@city-guide/core/geo';
+import {
+  type Hit,
+  mapText,
+  type PinProperties,
+  pointsPerMetre,
+  type UserProperties,
+} from '@city-guide/core/map';
+import type { Feature, FeatureCollection } from 'geojson';
+import { PIN_LOOKS } from './pinLooks';
+import type { MapLine, MapPin, UserMarker } from './types';
+
+const MAX_LABEL_LENGTH = 28;
+
+const collection = (features: Feature[]): FeatureCollection => ({ type: 'FeatureCollection', features });
+
+const point = (at: LatLng, properties: PinProperties | UserProperties): Feature => ({
+  type: 'Feature',
+  geometry: { type: 'Point', coordinates: toPosition(at) },
+  properties,
+});
+
+function shortened(label: string): string {
+  const text = mapText(label);
+  return text.length > MAX_LABEL_LENGTH ? `${[...text].slice(0, MAX_LABEL_LENGTH - 1).join('')}…` : text;
+}
+
+function faceOf({ icon, color, number }: MapPin): Pick<PinProperties, 'image' | 'glyph' | 'number'> {
+  if (number !== undefined) return { number: String(number) };
+  return color ? { glyph: `glyph_${icon}` } : { image: `pin_${icon}` };
+}
+
+/** Where pins crowd, the earlier ones keep their icons and names. */
+export function pinShapes(pins: readonly MapPin[]): FeatureCollection {
+  return collection(
+    pins.map((pin, index) =>
+      point(pin, {
+        id: pin.id,
+        color: pin.color ?? PIN_LOOKS[pin.icon].color,
+        rank: pin.icon === 'destination' ? -1 : rankOf(index),
+        ...faceOf(pin),
+        ...(pin.label && { label: shortened(pin.label) }),
+      }),
+    ),
+  );
+}
+
+/** The renderers draw each distinct rank in a pass of its own, so there are only a few. */
+const rankOf = (index: number): number => Math.floor(Math.log2(index + 1));
+
+export function lineShapes(lines: readonly MapLine[]): FeatureCollection {
+  return collection(
+    lines
+      .filter(({ coordinates }) => coordinates.length > 1)
+      .map(({ id, kind, coordinates }) => ({
+        type: 'Feature',
+        geometry: { type: 'LineString', coordinates },
+        properties: { id, kind },
+      })),
+  );
+}
+
+export function userShapes(user: UserMarker | null): FeatureCollection {
+  if (!user) return collection([]);
+  const { accuracyM, headingDeg, stale = false } = user;
+  const ring = (accuracyM ?? 0) * pointsPerMetre(user.lat, 0);
+  return collection([
+    point(user, { ring, stale, ...(headingDeg !== null && !stale && { heading: headingDeg }) }),
+  ]);
+}
+
+/** The pins and clusters among the features that a renderer found at a tap. */
+export function toHits(features: readonly Feature[]): Hit[] {
+  return features.flatMap(({ geometry, properties }) =>
+    geometry.type === 'Point'
+      ? [
+          {
+            ...toLatLng(geometry.coordinates as Position),
+            id: properties?.cluster ? undefined : properties?.id,
+          },
+        ]
+      : [],
+  );
+}

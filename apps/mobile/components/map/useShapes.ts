@@ -1,0 +1,37 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useLocation } from '@/stores/locationStore';
+import { lineShapes, pinShapes, userShapes } from './shapes';
+import type { Shapes } from './surface';
+import type { CityMapProps, LiveValue, MapLine, UserMarker } from './types';
+
+const NONE: never[] = [];
+const NO_LINES: LiveValue<readonly MapLine[]> = { get: () => NONE, subscribe: () => () => undefined };
+const STORED_POSITION: LiveValue<UserMarker | null> = {
+  get: () => useLocation.getState().position,
+  subscribe: useLocation.subscribe,
+};
+
+/** Unlike with useSyncExternalStore, `get` may build a new value at each call. */
+function useLive<Value>(live: LiveValue<Value>): Value {
+  const [value, setValue] = useState(live.get);
+  useEffect(() => {
+    const read = (): void => setValue(live.get());
+    read();
+    return live.subscribe(read);
+  }, [live]);
+  return value;
+}
+
+/** Each source keeps its identity until its own data changes, so a fix does not send the pins again. */
+export function useShapes(props: CityMapProps): Shapes {
+  const { pins = NONE, lines = NONE, selectedPinId } = props;
+  const user = useLive(props.user ?? STORED_POSITION);
+  const liveLines = useLive(props.liveLines ?? NO_LINES);
+  return {
+    lines: useMemo(() => lineShapes(lines), [lines]),
+    liveLines: useMemo(() => lineShapes(liveLines), [liveLines]),
+    pins: useMemo(() => pinShapes(pins), [pins]),
+    selection: useMemo(() => pinShapes(pins.filter(({ id }) => id === selectedPinId)), [pins, selectedPinId]),
+    user: useMemo(() => userShapes(user), [user]),
+  };
+}
