@@ -1,0 +1,68 @@
+import {
+  type Catalogue,
+  EMPTY_LIBRARY,
+  favoritesNamed,
+  isAvailable,
+  liveRecord,
+  liveRecords,
+  placeOf,
+  type SavedPlace,
+  type Stop,
+  toStop,
+} from '@city-guide/core/library';
+import type { FavoriteGroup, MyRoute, MySpot } from '@city-guide/core/wire';
+import { useMemo } from 'react';
+import { useLibrary, useLibraryPart } from '@/stores/libraryStore';
+import { useHasAllContent, useSpotsById } from './useCityContent';
+import { useFormat } from './useFormat';
+
+export function useCatalogue(): Catalogue {
+  const spots = useSpotsById();
+  const complete = useHasAllContent();
+  const { language } = useFormat();
+  return useMemo(() => ({ find: (id) => spots.get(id), complete, language }), [spots, complete, language]);
+}
+
+/** The places that a group's or route's ids name, in order. */
+export function usePlaces(favoriteIds: readonly string[] | undefined): SavedPlace[] {
+  const library = useLibrary();
+  const catalogue = useCatalogue();
+  return useMemo(
+    () => favoritesNamed(library, favoriteIds ?? []).map((favorite) => placeOf(library, favorite, catalogue)),
+    [library, favoriteIds, catalogue],
+  );
+}
+
+export function useMySpots(): MySpot[] {
+  const mySpots = useLibraryPart((library) => library.mySpots);
+  return useMemo(() => liveRecords({ ...EMPTY_LIBRARY, mySpots }, 'mySpots'), [mySpots]);
+}
+
+export interface GroupPlaces {
+  group: FavoriteGroup;
+  spotIds: Set<string>;
+  mySpotIds: Set<string>;
+}
+
+/** Null if there is no such group, and while the library loads. */
+export function useGroupPlaces(groupId: string | undefined): GroupPlaces | null {
+  const group = useLibraryPart((library) => liveRecord(library, 'groups', groupId));
+  const library = useLibrary();
+  return useMemo(() => {
+    if (!group) return null;
+    const members = favoritesNamed(library, group.favoriteIds);
+    const refsOf = (kind: string): Set<string> =>
+      new Set(members.filter((member) => member.kind === kind).map(({ refId }) => refId));
+    return { group, spotIds: refsOf('spot'), mySpotIds: refsOf('myspot') };
+  }, [group, library]);
+}
+
+/** Stops that are no longer available are left out. */
+export function useMyRouteStops(myRouteId: string | undefined): { route: MyRoute; stops: Stop[] } | null {
+  const route = useLibraryPart((library) => liveRecord(library, 'routes', myRouteId));
+  const places = usePlaces(route?.stopIds);
+  return useMemo(
+    () => (route ? { route, stops: places.filter(isAvailable).map(toStop) } : null),
+    [route, places],
+  );
+}

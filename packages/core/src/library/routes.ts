@@ -1,0 +1,29 @@
+import { type MyRoute, myRouteSchema, ROUTE_STOPS } from '../wire';
+import { liveIds } from './favorites';
+import { LimitError, requireRoom } from './limits';
+import { type Library, liveRecord, liveRecords, put } from './state';
+
+export type RouteDraft = Pick<MyRoute, 'id' | 'name' | 'stopIds' | 'mode'>;
+
+const routeDraftSchema = myRouteSchema.omit({ updatedAt: true, deleted: true });
+
+/** A route with too few stops is kept, and counts as incomplete. */
+export function saveRoute(library: Library, draft: RouteDraft, now: number): Library {
+  const stopIds = liveIds(library, draft.stopIds);
+  if (stopIds.length > ROUTE_STOPS.max) throw new LimitError('stops');
+  const route = routeDraftSchema.parse({ ...draft, name: draft.name.trim(), stopIds });
+  requireRoom(
+    'routes',
+    liveRecords(library, 'routes').length,
+    liveRecord(library, 'routes', route.id) ? 0 : 1,
+  );
+  return put(library, 'routes', [route], now);
+}
+
+export function addStop(library: Library, routeId: string, favoriteId: string, now: number): Library {
+  const route = liveRecord(library, 'routes', routeId);
+  if (!route || route.stopIds.includes(favoriteId)) return library;
+  return saveRoute(library, { ...route, stopIds: [...route.stopIds, favoriteId] }, now);
+}
+
+export const isIncomplete = (stops: readonly unknown[]): boolean => stops.length < ROUTE_STOPS.min;
