@@ -1,1 +1,10 @@
+export * from './course';
+export type { Cue } from './cues';
+export * from './engine';
+export { type Fix, USABLE_ACCURACY_M } from './estimate';
+export { stretchOf } from './path';
+export * from './progress';
+export * from './replay';
 export * from './reuse';
+export * from './simulation';
+export type { GuideStep } from './steps';
