@@ -1,26 +1,21 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { backupCommand } from './commands/backup';
-import { bundleCommand } from './commands/bundle';
-import { editorCommand } from './commands/editor';
-import { importCommand } from './commands/import';
-import { replayCommand } from './commands/replay';
-import { restoreCommand } from './commands/restore';
-import { serveCommand } from './commands/serve';
 import { CommandError } from './errors';
 
+const COMMANDS = new Map<string, () => Promise<Command>>([
+  ['serve', async () => (await import('./commands/serve')).serveCommand],
+  ['import', async () => (await import('./commands/import')).importCommand],
+  ['editor', async () => (await import('./commands/editor')).editorCommand],
+  ['backup', async () => (await import('./commands/backup')).backupCommand],
+  ['restore', async () => (await import('./commands/restore')).restoreCommand],
+  ['bundle', async () => (await import('./commands/bundle')).bundleCommand],
+  ['replay', async () => (await import('./commands/replay')).replayCommand],
+]);
+
 const program = new Command('city-guide').description('Runs a city guide and looks after its data.');
-for (const command of [
-  serveCommand,
-  importCommand,
-  editorCommand,
-  backupCommand,
-  restoreCommand,
-  bundleCommand,
-  replayCommand,
-]) {
-  program.addCommand(command);
-}
+// Only the help needs them all. A command that is named starts without the others' libraries.
+const named = COMMANDS.get(process.argv[2] ?? '');
+for (const load of named ? [named] : COMMANDS.values()) program.addCommand(await load());
 
 try {
   await program.parseAsync();

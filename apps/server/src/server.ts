@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { buildApp } from './app';
+import { prepareCity } from './city/prepareCity';
 import { type CityOptions, toServiceOptions } from './commands/cityOptions';
 import { type Address, drain, listen, requireFree } from './http/listen';
 import { servePages } from './http/pages';
@@ -14,6 +15,7 @@ export interface ServeOptions extends CityOptions, Address {
 export async function serve({ host, port, apiOnly, ...cityOptions }: ServeOptions): Promise<void> {
   const options = await toServiceOptions(cityOptions);
   await requireFree({ host, port });
+  await prepareCity(options);
   const services = await openServices(options);
   const api = await buildApp(services);
   if (!apiOnly) await servePages(api, join(PACKAGE_ROOT, 'dist'));

@@ -29,7 +29,7 @@ export async function openServices({ cityDir, dataDir, env, say }: ServiceOption
   return services;
 }
 
-async function prepareDataDir(dir: string): Promise<void> {
+export async function prepareDataDir(dir: string): Promise<void> {
   try {
     // It holds password hashes and people's own places.
     await mkdir(dir, { recursive: true, mode: 0o700 });

@@ -20,10 +20,14 @@ import { httpSettingsSchema } from './settings';
 /** Time enough to upload a photo on a poor connection. */
 const REQUEST_TIMEOUT_MS = 120_000;
 
+/** A shared group travels in the preview's address. */
+const MOST_HEADER_BYTES = 64 * 1024;
+
 /** A server with all that every endpoint shares: checks, errors, headers, limits and logs. */
 export async function createApi({ env, say }: Pick<Services, 'env' | 'say'>): Promise<Api> {
   const settings = readSettings(httpSettingsSchema, env);
   const api = fastify({
+    http: { maxHeaderSize: MOST_HEADER_BYTES },
     pluginTimeout: 0,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUST_PROXY,

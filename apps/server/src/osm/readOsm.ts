@@ -1,5 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import type { LatLng } from '@city-guide/core/geo';
-import { createOSMStream } from 'osm-pbf-parser-node';
+import { OSMTransform } from 'osm-pbf-parser-node';
+import { CommandError } from '../errors';
 
 export type Tags = Record<string, string | undefined>;
 export interface OsmNode extends LatLng {
@@ -29,13 +31,36 @@ type Item = { id: number; tags?: Tags } & (
   | { type: 'relation'; members: OsmRelation['members'] }
 );
 
-export async function readOsm(file: string): Promise<OsmData> {
+const beingRead = new Map<string, Promise<OsmData>>();
+
+/** Callers that ask at the same time share one reading, so none may change it. */
+export function readOsm(file: string): Promise<OsmData> {
+  const reading = beingRead.get(file) ?? read(file).finally(() => beingRead.delete(file));
+  beingRead.set(file, reading);
+  return reading;
+}
+
+async function read(file: string): Promise<OsmData> {
   const osm: OsmData = { nodes: new Map(), ways: new Map(), relations: [] };
-  for await (const item of createOSMStream(file) as AsyncIterable<Item>) {
-    const { id, tags } = item;
-    if (item.type === 'node') osm.nodes.set(id, { id, lat: item.lat, lng: item.lon, tags });
-    else if (item.type === 'way') osm.ways.set(id, { id, refs: item.refs, tags: tags ?? {} });
-    else if (item.type === 'relation') osm.relations.push({ id, members: item.members, tags: tags ?? {} });
+  try {
+    // Written here and not piped, because the parser throws on a damaged file where a pipe cannot catch it.
+    const blocks = new OSMTransform().end(await readFile(file));
+    for await (const block of blocks as AsyncIterable<Item[]>) for (const item of block) add(osm, item);
+  } catch {
+    throw notAnExtract(file);
   }
+  if (osm.ways.size === 0) throw notAnExtract(file);
   return osm;
+}
+
+const notAnExtract = (file: string): CommandError =>
+  new CommandError(
+    `${file} is not a whole OpenStreetMap extract in .osm.pbf format. Download or export it again.`,
+  );
+
+function add(osm: OsmData, item: Item): void {
+  const { id, tags } = item;
+  if (item.type === 'node') osm.nodes.set(id, { id, lat: item.lat, lng: item.lon, tags });
+  else if (item.type === 'way') osm.ways.set(id, { id, refs: item.refs, tags: tags ?? {} });
+  else if (item.type === 'relation') osm.relations.push({ id, members: item.members, tags: tags ?? {} });
 }

@@ -1,0 +1,3 @@
+#!/usr/bin/env node
+module.require('./threads.cjs');
+void import('../dist/server/cli.mjs');
