@@ -3,22 +3,12 @@ import { HAZARD_KINDS, type HazardKind, type Spot } from '@city-guide/core/wire'
 import { stringify } from 'csv-stringify/sync';
 import { hazardMark } from './cells/hazards';
 import { protectText } from './cells/spreadsheetText';
+import { HAZARD_NAMES } from './headings';
 
 type Cell = string | number | undefined;
 
 /** Without it, Excel takes the file for Shift_JIS. */
 const BYTE_ORDER_MARK = '\uFEFF';
-
-const HAZARD_HEADINGS: Record<HazardKind, string> = {
-  flood: '災害種別_洪水',
-  landslide: '災害種別_崖崩れ、土石流及び地滑り',
-  storm_surge: '災害種別_高潮',
-  earthquake: '災害種別_地震',
-  tsunami: '災害種別_津波',
-  fire: '災害種別_大規模な火事',
-  inland_flood: '災害種別_内水氾濫',
-  volcano: '災害種別_火山現象',
-};
 
 function hazardCell({ hazards }: Spot, kind: HazardKind): Cell {
   const hazard = hazards?.find((designated) => designated.kind === kind);
@@ -51,7 +41,7 @@ const COLUMNS: [heading: string, cell: (spot: Spot, utcOffset: string) => Cell][
   ['収容台数', (spot) => spot.parkingCapacity],
   ['駐車券発行', (spot) => Number(spot.issuesFreeParking)],
   ...HAZARD_KINDS.map((kind): (typeof COLUMNS)[number] => [
-    HAZARD_HEADINGS[kind],
+    `災害種別_${HAZARD_NAMES[kind]}`,
     (spot) => hazardCell(spot, kind),
   ]),
 ];

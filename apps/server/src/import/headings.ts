@@ -7,29 +7,42 @@ const words = (list: string): string[] => list.trim().split(/\s+/);
 const NAMES =
   words(`イベント名 イベント名称 名称 施設・場所名 施設名 施設名称 指定緊急避難場所 指定緊急避難場所名
   避難場所名 避難場所名称 避難所名 避難所名称 避難施設名 店舗名 店舗名称 店名 駐車場名 駐車場名称 観光施設名 スポット名
-  観光地名 公園名 事業所名 名前 タイトル name name_ja title spot_name place_name facility_name event_name
+  観光地名 行事名 地点名称 地点名 施設名称1 公園名 事業所名 名前 タイトル name name_ja title spot_name place_name facility_name event_name
   shop_name store_name shelter_name 避難場所 避難所 施設 place facility`);
 
 const suffixed = (suffixes: string): string[] =>
   NAMES.flatMap((name) => words(suffixes).map((suffix) => name + suffix));
 
-const HAZARD_NAMES: Record<HazardKind, string> = {
-  flood: '洪水 河川氾濫 外水氾濫 flood floods flooding disaster1',
-  landslide: `崖崩れ、土石流及び地滑り がけ崩れ、土石流及び地滑り 崖崩れ、土石流及び地すべり がけ崩れ、土石流及び地すべり
-    崖崩れ・土石流・地滑り がけ崩れ・土石流・地すべり 土砂災害 土砂 崖崩れ がけ崩れ 崖崩れ等 がけ崩れ等 landslide landslides disaster2`,
-  storm_surge: '高潮 storm_surge high_tide disaster3',
-  earthquake: '地震 earthquake disaster4',
-  tsunami: '津波 tsunami disaster5',
-  fire: '大規模な火事 大規模火災 大規模な火災 大規模火事 大火 火災 火事 fire large_fire large_scale_fire disaster6',
-  inland_flood: '内水氾濫 内水はん濫 内水 inland_flood inland_flooding disaster7',
-  volcano: '火山現象 火山 噴火 volcano volcanic volcanic_eruption disaster8',
+/** As the national layouts write them, after "災害種別_". */
+export const HAZARD_NAMES: Record<HazardKind, string> = {
+  flood: '洪水',
+  landslide: '崖崩れ、土石流及び地滑り',
+  storm_surge: '高潮',
+  earthquake: '地震',
+  tsunami: '津波',
+  fire: '大規模な火事',
+  inland_flood: '内水氾濫',
+  volcano: '火山現象',
+};
+
+const HAZARD_SPELLINGS: Record<HazardKind, string> = {
+  flood: '河川氾濫 外水氾濫 flood floods flooding disaster1',
+  landslide: `がけ崩れ、土石流及び地滑り 崖崩れ、土石流及び地すべり がけ崩れ、土石流及び地すべり
+    崖崩れ・土石流・地滑り がけ崩れ・土石流・地すべり 土砂災害 土砂 崖崩れ がけ崩れ 崖崩れ等 がけ崩れ等 landslide landslides
+    sediment_disaster disaster2`,
+  storm_surge: 'storm_surge high_tide disaster3',
+  earthquake: 'earthquake disaster4',
+  tsunami: 'tsunami tunami disaster5',
+  fire: '大規模火災 大規模な火災 大規模火事 大火 火災 火事 fire large_fire large_scale_fire disaster6',
+  inland_flood: '内水はん濫 内水 inland_flood inland_flooding disaster7',
+  volcano: '火山 噴火 volcano volcanic volcanic_eruption disaster8',
 };
 
 const HAZARD_HEADINGS = Object.fromEntries(
-  Object.entries(HAZARD_NAMES).map(([kind, names]) => [
+  Object.entries(HAZARD_SPELLINGS).map(([kind, names]) => [
     kind,
     ['災害種別', '', '対応災害', 'hazard', 'disaster', 'for'].flatMap((prefix) =>
-      words(names).map((name) => prefix + name),
+      [HAZARD_NAMES[kind as HazardKind], ...words(names)].map((name) => prefix + name),
     ),
   ]),
 ) as Record<HazardKind, string[]>;
@@ -42,7 +55,7 @@ const HEADINGS = {
   nameEn: [...suffixed('英語 英字 英語表記 en english'), ...words('英語名 英語名称 英語表記 english_name')],
   nameKana: [
     ...suffixed('カナ かな フリガナ ふりがな kana'),
-    ...words('フリガナ ふりがな よみがな カナ 読み kana reading'),
+    ...words('フリガナ ふりがな よみがな カナ カタカナ 読み kana reading'),
   ],
   aliases: words('名称_通称 通称 別名 愛称 aliases alias'),
   lat: words('緯度 北緯 緯度_世界測地系 世界_10進_Y latitude lat Y座標 Y'),
@@ -50,14 +63,18 @@ const HEADINGS = {
   position: words('緯度経度 座標 位置情報 coordinates lat_lng lat_lon latitude_longitude'),
   entranceLat: words('入口_緯度 entrance_lat entrance_latitude'),
   entranceLng: words('入口_経度 entrance_lng entrance_longitude'),
-  address: words('所在地_連結表記 住所 所在地 住所表記 所在地住所 address street_address'),
+  address: words(
+    '所在地_連結表記 住所 所在地 住所表記 所在地住所 施設所在地 店舗住所 address street_address',
+  ),
   prefecture: ['所在地_都道府県'],
   municipality: ['所在地_市区町村'],
   town: ['所在地_町字'],
   block: ['所在地_番地以下'],
   building: words('建物名等(方書) 方書 建物名'),
-  phone: words('電話番号 連絡先電話番号 電話 TEL phone phone_number telephone telephone_number'),
-  description: words('説明 概要 内容 紹介文 紹介 説明文 詳細 description details summary'),
+  phone: words('電話番号 連絡先電話番号 施設電話番号 電話 TEL phone phone_number telephone telephone_number'),
+  description: words(
+    '説明 概要 内容 紹介文 紹介 説明文 店舗説明 公園紹介文 詳細 description details summary',
+  ),
   descriptionEn: words('説明_英語 概要_英語 description_en description_english'),
   venue: words('場所名称 会場 会場名 開催場所 venue'),
   fee: words('料金(基本) 料金 basic_price price fee admission'),
@@ -66,7 +83,7 @@ const HEADINGS = {
   remarks: words('備考 remarks note notes'),
   hours: words('営業時間 利用時間 利用可能時間 開館時間 hours opening_hours business_hours'),
   days: words('利用可能曜日 available_date'),
-  closedDays: words('定休日 休館日 休業日'),
+  closedDays: words('定休日 休館日 休業日 closing_day'),
   hoursNote: words('利用可能日時特記事項 利用可能時間特記事項 開始日時特記事項 available_date_note'),
   startDate: words(
     '開始日 開始日時 開催日 開催開始日 開催日時 日付 event_start start_date start starts date',

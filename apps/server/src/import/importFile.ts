@@ -53,6 +53,7 @@ export async function importFile(
         others.length > 0 ? ` To see the ${others.length} other skipped rows, import it with --dry-run.` : '';
       say(`${path}: skipped row ${first.row}. ${first.said.en}${more}`);
     }
+    for (const note of plan.file.notes) say(`${path}: ${note.en}`);
     await applyImport(db, plan);
     return plan;
   } catch (error) {

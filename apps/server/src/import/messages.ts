@@ -1,5 +1,7 @@
 import type { Language } from '@city-guide/core/text';
+import type { HazardKind } from '@city-guide/core/wire';
 import { CommandError } from '../errors';
+import { HAZARD_NAMES } from './headings';
 import { MAX_CELLS, MAX_FILE_BYTES, MAX_ROWS, MAX_UNPACKED_BYTES, MEGABYTE } from './limits';
 
 /** What an import tells its editor, in each language of the back office. */
@@ -94,6 +96,10 @@ export const fileNotes = {
   otherSheets: (read: string, others: string[]): Message => ({
     en: `Only the sheet "${quote(read)}" was read. To import ${quote(others.join(', '))}, save each as a file of its own.`,
     ja: `シート「${quote(read)}」だけを読み込みました。「${quote(others.join('、'))}」は別のファイルに保存して取り込んでください。`,
+  }),
+  someHazards: (missing: readonly HazardKind[]): Message => ({
+    en: `No column was recognised for these hazards: ${missing.join(', ')}. New shelters will not be designated for them. If the file has such a column, give it that heading.`,
+    ja: `次の災害の列が見つかりません：${missing.map((kind) => HAZARD_NAMES[kind]).join('／')}。追加される避難場所は、これらの災害について指定なしになります。該当する列がある場合は、見出しをこの名前に直してください。`,
   }),
   noHazards: {
     en: 'The file has no hazard columns, so the app will say that the hazards of new shelters are unknown.',

@@ -56,16 +56,21 @@ function refuseRepeatedHeadings({ headings, rows }: Table, columns: Columns): vo
   }
 }
 
+function hazardNotes(found: readonly HazardKind[]): Message[] {
+  if (found.length === 0) return [fileNotes.noHazards];
+  const missing = HAZARD_KINDS.filter((kind) => !found.includes(kind));
+  return missing.length > 0 ? [fileNotes.someHazards(missing)] : [];
+}
+
 function describeColumns(table: Table, columns: Columns, category: Category): FileRows {
   const used = new Set(Object.values(columns));
   const marked = HAZARD_KINDS.filter((kind) => columns[kind] !== undefined);
   const hazardKinds = marked.length === 0 && columns.hazardList !== undefined ? HAZARD_KINDS : marked;
-  const lacksHazards = category === 'shelter' && hazardKinds.length === 0;
   return {
     rows: [],
     skipped: [],
     warnings: [],
-    notes: lacksHazards ? [...table.notes, fileNotes.noHazards] : table.notes,
+    notes: [...table.notes, ...(category === 'shelter' ? hazardNotes(hazardKinds) : [])],
     columns,
     isExport: columns.spotId !== undefined && columns.published !== undefined,
     hazardKinds,

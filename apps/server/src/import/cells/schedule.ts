@@ -16,7 +16,7 @@ function clockText(cell: string): string {
 export function readHours(row: Row): string {
   const [from, to] = [clockText(row.text('startTime')), clockText(row.text('endTime'))];
   const times = row.text('hours') || (from || to ? `${from}〜${to}` : '');
-  const closed = row.text('closedDays') && `${row.heading('closedDays')}：${row.text('closedDays')}`;
+  const closed = row.text('closedDays') && `休み：${row.text('closedDays')}`;
   const usual = [row.text('days'), times].filter(Boolean).join(' ');
   return [usual, closed, row.text('hoursNote')].filter(Boolean).join('\n');
 }
