@@ -11,6 +11,7 @@ const MOST_NAMESAKES = 200;
 
 type Clue = (place: Place, key: string) => string;
 
+const nameAlone: Clue = (place) => foldText(place.name);
 const named: Clue = (place) => `${foldText(place.name)}|${startKey(place)}`;
 const placed: Clue = (place) => `${positionKey(place)}|${startKey(place)}`;
 const addressed: Clue = (place) => (place.address ? `${named(place, '')}|${foldText(place.address)}` : '');
@@ -116,10 +117,10 @@ export function matchRows(file: FileRows, known: KnownSpot[], category: Category
   const print = (row: SpotRow): string => row.print;
   matcher.inOrder(print, ({ origin }) => origin?.print ?? '');
   matcher.inOrder(print, ({ item }) => fingerprint(item));
-  matcher.whenUnique(keyed(named));
   matcher.whenUnique(keyed(placed));
   matcher.nearestNamesake(SAME_PLACE_M);
   matcher.whenUnique(addressed);
+  if (file.columns.key !== undefined) matcher.whenUnique(keyed(named));
 
   const recognised = [...matcher.pairs].filter(([row]) => !row.values.id);
   const recognisedSpots = recognised.map(([, spot]) => spot);
@@ -130,15 +131,14 @@ export function matchRows(file: FileRows, known: KnownSpot[], category: Category
     ([row, { origin }]) => origin?.key && row.key && origin.key !== row.key,
   );
   const hasStableIds = file.columns.key !== undefined && !isRenumbered;
-  matcher.whenUnique(keyed((place) => foldText(place.name)));
   if (hasStableIds) matcher.whenUnique((_, key) => key);
   matcher.nearestNamesake(CORRECTED_M);
+  matcher.whenUnique(keyed(nameAlone));
   // Where ids hold steady, a row with a new one is a new spot, even on the site of an old one.
   const unlessNewId =
     (clue: Clue): Clue =>
     (place, key) =>
       hasStableIds && key ? '' : clue(place, key);
-  for (const clue of [named, placed, (place: Place) => foldText(place.name)])
-    matcher.whenUnique(unlessNewId(clue));
+  for (const clue of [named, placed, nameAlone]) matcher.whenUnique(unlessNewId(clue));
   return { pairs: matcher.pairs, replaced, unmatched: [...matcher.spots] };
 }

@@ -67,6 +67,10 @@ export const fileMessages = {
     en: `The file is not valid JSON, and may have been cut short: ${quote(detail)}`,
     ja: `JSONとして読み込めません。ファイルが途中で切れていないか確認してください（${quote(detail)}）`,
   }),
+  controlCharacter: (line: number): Message => ({
+    en: `Line ${line} holds a control character, so the file cannot be read safely as text. Save it as XLSX, or remove the character.`,
+    ja: `${line}行目に制御文字があり、テキストとして正しく読み込めません。XLSXで保存するか、その文字を削除してください。`,
+  }),
   openQuote: (row: number): Message => ({
     en: `A quotation mark (") in row ${row} is never closed. Close it, or save the file again from a spreadsheet.`,
     ja: `${row}行目の引用符（"）が閉じられていません。修正するか、表計算ソフトで保存し直してください。`,

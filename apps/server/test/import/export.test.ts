@@ -12,7 +12,7 @@ import { CITY, read } from './files';
 
 const exported = (spots: Spot[]) => collect(exportCsv([spots], CITY.utcOffset));
 
-const piece = fc.constantFrom(...'=+-@＝\'" ,;\t\r\n()○×1２ｱが店😀', '0312345678', 'SUM(A1)', '名称');
+const piece = fc.constantFrom(...'=+-@＝\'" ,;\t\r\n\v\x1b()○×1２ｱが店😀', '0312345678', 'SUM(A1)', '名称');
 const words = fc.string({ unit: piece, minLength: 1, maxLength: 6 });
 const oneLine = words.filter((text) => !/[\r\n]/.test(text));
 const position = {
@@ -77,7 +77,7 @@ it('imports back unchanged, into the same database or an empty one', async () =>
 it('never holds a formula', async () => {
   await fc.assert(
     fc.asyncProperty(anySpots, async (spots) => {
-      for (const cell of parse(await exported(spots)).flat())
+      for (const cell of parse(await exported(spots), { bom: true }).flat())
         expect(cell).not.toMatch(/^\s*[=+\-@＝]|^[\t\r]/);
     }),
     { seed: 1, numRuns: 200 },

@@ -161,10 +161,12 @@ describe('a file is refused with its cause', () => {
     ['two columns that disagree', () => lines('name,lat,lng,津波,津波', 'A,33.5,138,1,'), /Two columns/],
     ['cut-off JSON', () => '{"features": [', /not valid JSON/],
     ['other JSON', () => '[{"name": "A"}]', /not GeoJSON/],
+    ['a control character', () => CLEAN.replace('山', '\x1b'), /Line 3 holds a control character/],
+    ['an .xls file', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), /not CSV, XLSX or GeoJSON/],
     ['a PDF', () => '%PDF-1.7', /not CSV, XLSX or GeoJSON/],
     ['a ZIP archive', () => zipSync({ 'a.csv': strToU8(CLEAN) }), /unpack it/],
     ['too many bytes', () => new Uint8Array(MAX_FILE_BYTES + 1), /larger than 40 MB/],
-    ['too many rows', () => `name,lat,lng\n${'a\n'.repeat(MAX_ROWS + 1)}`, /more than 100,000 rows/],
+    ['too many rows', () => `name,lat,lng\n${'a,,\n'.repeat(MAX_ROWS + 1)}`, /more than 100,000 rows/],
     ['an archive that understates its size', understated, /when unpacked/],
     ['a stray cell far away', farCell, /cells/],
   ])('%s', async (_, make, message) => {

@@ -1,4 +1,5 @@
 import Encoding from 'encoding-japanese';
+import { UNREADABLE_CONTROL } from '../cells/spreadsheetText';
 import { MAX_FILE_BYTES, MAX_ROWS } from '../limits';
 import { FileError, fileMessages } from '../messages';
 import { readCsv } from './csv';
@@ -7,6 +8,8 @@ import type { Table } from './table';
 import { readXlsx } from './xlsx';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
+/** An .xls file, or a workbook with a password. */
+const OLD_OFFICE_SIGNATURE = Buffer.from('d0cf11e0', 'hex');
 const HEAD_CHARACTERS = 1024;
 
 function readText(bytes: Uint8Array): Table {
@@ -15,7 +18,10 @@ function readText(bytes: Uint8Array): Table {
     '',
   );
   const head = text.slice(0, HEAD_CHARACTERS);
-  if (head.includes('\0') || head.startsWith('%PDF')) throw new FileError(fileMessages.notText);
+  if (head.startsWith('%PDF')) throw new FileError(fileMessages.notText);
+  const control = text.search(UNREADABLE_CONTROL);
+  if (control >= 0)
+    throw new FileError(fileMessages.controlCharacter(text.slice(0, control).split('\n').length));
   return /^\s*(\{|\[\s*\{)/.test(head) ? readGeoJson(text) : readCsv(text);
 }
 
@@ -23,8 +29,9 @@ function readText(bytes: Uint8Array): Table {
 export async function readTable(bytes: Uint8Array): Promise<Table> {
   if (bytes.length > MAX_FILE_BYTES) throw new FileError(fileMessages.tooLarge);
   if (bytes.length === 0) throw new FileError(fileMessages.empty);
-  const isZip = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
-  const table = isZip ? await readXlsx(bytes) : readText(bytes);
+  const signature = bytes.subarray(0, ZIP_SIGNATURE.length);
+  if (OLD_OFFICE_SIGNATURE.equals(signature)) throw new FileError(fileMessages.notText);
+  const table = ZIP_SIGNATURE.equals(signature) ? await readXlsx(bytes) : readText(bytes);
   if (table.rows.length > MAX_ROWS) throw new FileError(fileMessages.tooManyRows);
   if (table.rows.length === 0) throw new FileError(fileMessages.noRows);
   return table;

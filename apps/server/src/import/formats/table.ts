@@ -39,24 +39,22 @@ function isSecondHeadingRow(headings: string[], cells: string[]): boolean {
   return !/\p{Nd}/u.test(cells[lat ?? position ?? 0] ?? '') && countKnown(cells) >= 2;
 }
 
-export function toTable(grid: string[][], headingRow: number): Table {
-  let headings = grid[headingRow] ?? [];
-  let first = headingRow + 1;
-  const below = grid[first] ?? [];
-  if (isSecondHeadingRow(headings, below)) {
-    const upper = headings;
-    headings = Array.from({ length: Math.max(upper.length, below.length) }, (_, index) => {
-      const [top = '', bottom = ''] = [upper[index], below[index]];
-      const isGroup = (lookUpHeading(top)?.column ?? 'hazardList') === 'hazardList';
-      return isGroup && isFilled(bottom) ? bottom : top;
-    });
-    first += 1;
-  }
-  const repeatsHeadings = (cells: string[]): boolean =>
-    cells.every((cell, at) => cell === grid[headingRow]?.[at]);
-  const rows = grid
-    .slice(first)
-    .map((cells, index) => ({ row: first + index + 1, cells }))
-    .filter(({ cells }) => cells.some(isFilled) && !repeatsHeadings(cells));
-  return { headings, rows, notes: [] };
+function joinHeadings(upper: string[], lower: string[]): string[] {
+  return Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) => {
+    const [top = '', bottom = ''] = [upper[index], lower[index]];
+    const isGroup = (lookUpHeading(top)?.column ?? 'hazardList') === 'hazardList';
+    return isGroup && isFilled(bottom) ? bottom : top;
+  });
+}
+
+/** Takes the rows that are not empty, from the headings on. */
+export function toTable(filledRows: TableRow[]): Table {
+  const [upper = [], lower = []] = filledRows.slice(0, 2).map(({ cells }) => cells);
+  const hasTwo = isSecondHeadingRow(upper, lower);
+  const repeatsHeadings = (cells: string[]): boolean => cells.every((cell, index) => cell === upper[index]);
+  return {
+    headings: hasTwo ? joinHeadings(upper, lower) : upper,
+    rows: filledRows.slice(hasTwo ? 2 : 1).filter(({ cells }) => !repeatsHeadings(cells)),
+    notes: [],
+  };
 }

@@ -3,7 +3,7 @@ import { Unzip, UnzipInflate } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { MAX_CELLS, MAX_UNPACKED_BYTES } from '../limits';
 import { FileError, fileMessages, fileNotes } from '../messages';
-import { findHeadingRow, type Table, toTable, unknownHeadings } from './table';
+import { findHeadingRow, isFilled, type Table, toTable, unknownHeadings } from './table';
 
 /** DEFLATE expands at most about a thousandfold, so one slice cannot fill the memory. */
 const SLICE_BYTES = 16 * 1024;
@@ -71,7 +71,10 @@ export async function readXlsx(bytes: Uint8Array): Promise<Table> {
   const sheets = await readSheets(bytes);
   const [sheet, ...others] = sheets.filter(({ grid }) => findHeadingRow(grid) >= 0);
   if (!sheet) throw unknownHeadings(sheets.map(({ grid }) => grid));
-  const table = toTable(sheet.grid, findHeadingRow(sheet.grid));
+  const rows = sheet.grid
+    .map((cells, index) => ({ row: index + 1, cells }))
+    .slice(findHeadingRow(sheet.grid));
+  const table = toTable(rows.filter(({ cells }) => cells.some(isFilled)));
   const otherNames = others.map(({ name }) => name);
   return others.length > 0 ? { ...table, notes: [fileNotes.otherSheets(sheet.name, otherNames)] } : table;
 }
