@@ -12,6 +12,7 @@ import {
   useTranslate,
 } from 'react-admin';
 import { useSearchParams } from 'react-router-dom';
+import { authProvider } from '../api/authProvider';
 import { callAdmin } from '../api/http';
 import { useErrorText } from '../hooks/useErrorText';
 
@@ -86,10 +87,12 @@ export function SignInPage(): ReactElement {
 }
 
 export function SetupPage(): ReactElement {
-  const [login, [query]] = [useLogin(), useSearchParams()];
+  const [query] = useSearchParams();
   const submit = async (credentials: Credentials): Promise<void> => {
     await callAdmin('setup', { body: { ...credentials, token: query.get('token') ?? '' } });
-    await login(credentials, '/');
+    await authProvider.login(credentials);
+    // A fresh page, since this one has been found signed out, and holds the token in its address.
+    location.replace(location.pathname);
   };
   return <CredentialsPage purpose="setup" submit={submit} />;
 }
