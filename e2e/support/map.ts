@@ -12,10 +12,15 @@ export interface ScreenPoint {
 
 const mapOf = (page: Page) => page.locator('.maplibregl-map').filter({ visible: true }).last();
 
-/** Waits until the map is drawn and its camera is still. */
+/** Waits until the map is drawn and still, which it never is while fixes keep arriving. */
 export async function waitForMap(page: Page) {
   const isIdle = ({ map }: MapElement) => Boolean(map?.getSource('pins')) && map.loaded() && !map.isMoving();
   await expect.poll(() => mapOf(page).evaluate(isIdle)).toBe(true);
+  // Pins and names are placed and faded in over a few more frames.
+  await mapOf(page).evaluate(async ({ map }: MapElement) => {
+    map.triggerRepaint();
+    await map.once('idle');
+  });
 }
 
 async function features(page: Page, source: string) {

@@ -1,5 +1,6 @@
 import type { LatLng } from '@city-guide/core/geo';
 import {
+  accuracyLayers,
   type BasemapOptions,
   type Camera,
   type Hit,
@@ -15,11 +16,12 @@ import type { City } from '@city-guide/core/wire';
 import type { FeatureCollection } from 'geojson';
 import type { CityMapProps } from './types';
 
-export type OverlayId = 'lines' | 'liveLines' | 'pins' | 'selection' | 'user';
+export type OverlayId = 'accuracy' | 'lines' | 'liveLines' | 'pins' | 'selection' | 'user';
 export type Shapes = Record<OverlayId, FeatureCollection>;
 
 /** The sources drawn over the basemap, from the bottom up. */
 export const OVERLAYS: { id: OverlayId; layers: (look: OverlayLook) => StyleLayer[] }[] = [
+  { id: 'accuracy', layers: accuracyLayers },
   { id: 'lines', layers: (look) => lineLayers('line', look) },
   { id: 'liveLines', layers: (look) => lineLayers('live-line', look) },
   { id: 'pins', layers: pinLayers },

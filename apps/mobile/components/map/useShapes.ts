@@ -27,11 +27,13 @@ export function useShapes(props: CityMapProps): Shapes {
   const { pins = NONE, lines = NONE, selectedPinId } = props;
   const user = useLive(props.user ?? STORED_POSITION);
   const liveLines = useLive(props.liveLines ?? NO_LINES);
+  const userShape = useMemo(() => userShapes(user), [user]);
   return {
+    accuracy: userShape,
     lines: useMemo(() => lineShapes(lines), [lines]),
     liveLines: useMemo(() => lineShapes(liveLines), [liveLines]),
     pins: useMemo(() => pinShapes(pins), [pins]),
     selection: useMemo(() => pinShapes(pins.filter(({ id }) => id === selectedPinId)), [pins, selectedPinId]),
-    user: useMemo(() => userShapes(user), [user]),
+    user: userShape,
   };
 }

@@ -2,6 +2,7 @@ import { validate } from '@mapbox/mapbox-gl-style-spec';
 import { type StyleSpecification, validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { describe, expect, it } from 'vitest';
 import {
+  accuracyLayers,
   type BasemapOptions,
   basemapStyle,
   basemapUrls,
@@ -37,6 +38,7 @@ describe('basemapStyle', () => {
         pinLayers(look),
         selectionLayers(look),
         userLayers(look),
+        accuracyLayers(look),
       ].flat();
       const style = {
         ...basemap,

@@ -7,6 +7,7 @@ export const PIN_RADIUS = 12;
 export const PIN_BORDER = 2;
 export const SELECTED_SCALE = 1.4;
 const NAME_SIZE = 12;
+const NAMES_FROM_ZOOM = 15;
 
 export interface OverlayLook {
   colors: MapPalette;
@@ -38,23 +39,24 @@ function marks(prefix: string, { colors, font }: OverlayLook, selected: boolean)
     'icon-allow-overlap': selected,
     'symbol-sort-key': ['get', 'rank'],
   });
+  const ink = { 'text-color': colors.pinText, 'text-halo-color': colors.halo, 'text-halo-width': 1.6 };
+  const name = {
+    'text-field': selected ? ['get', 'label'] : ['step', ['zoom'], '', NAMES_FROM_ZOOM, ['get', 'label']],
+    'text-font': font,
+    'text-size': NAME_SIZE,
+    'text-max-width': 9,
+    'text-variable-anchor': ['top', 'left', 'right'],
+    'text-radial-offset': ((PIN_RADIUS + PIN_BORDER) * scale + 5) / NAME_SIZE,
+    'text-justify': 'auto',
+    'text-optional': true,
+  };
   return [
     {
-      id: `${prefix}-name`,
+      id: `${prefix}-disc-name`,
       type: 'symbol',
-      minzoom: selected ? 0 : 14.5,
-      filter: ['has', 'label'],
-      layout: {
-        'text-field': ['get', 'label'],
-        'text-font': font,
-        'text-size': NAME_SIZE,
-        'text-max-width': 9,
-        'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
-        'text-radial-offset': ((PIN_RADIUS + PIN_BORDER) * scale + 5) / NAME_SIZE,
-        'text-justify': 'auto',
-        'symbol-sort-key': ['get', 'rank'],
-      },
-      paint: { 'text-color': colors.pinText, 'text-halo-color': colors.halo, 'text-halo-width': 1.6 },
+      filter: IS_DISC,
+      layout: { ...name, 'text-field': ['get', 'label'] },
+      paint: ink,
     },
     {
       id: `${prefix}-disc`,
@@ -68,7 +70,14 @@ function marks(prefix: string, { colors, font }: OverlayLook, selected: boolean)
         'circle-stroke-width': PIN_BORDER * scale,
       },
     },
-    { id: `${prefix}-image`, type: 'symbol', filter: ['has', 'image'], layout: icon('image') },
+    // The name is part of the pin's own symbol, so it never stands beside a neighbour that took the pin's room.
+    {
+      id: `${prefix}-image`,
+      type: 'symbol',
+      filter: ['has', 'image'],
+      layout: { ...icon('image'), ...name },
+      paint: ink,
+    },
     { id: `${prefix}-glyph`, type: 'symbol', filter: ['has', 'glyph'], layout: icon('glyph') },
     {
       id: `${prefix}-number`,

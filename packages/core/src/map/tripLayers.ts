@@ -53,7 +53,7 @@ const userColor = ({ colors }: OverlayLook): Expression => [
   colors.user,
 ];
 
-export function userLayers(look: OverlayLook): StyleLayer[] {
+export function accuracyLayers(look: OverlayLook): StyleLayer[] {
   const radius = ['get', 'ring'];
   return [
     {
@@ -65,6 +65,11 @@ export function userLayers(look: OverlayLook): StyleLayer[] {
         'circle-opacity': 0.14,
       },
     },
+  ];
+}
+
+export function userLayers(look: OverlayLook): StyleLayer[] {
+  return [
     {
       id: 'user-heading',
       type: 'symbol',

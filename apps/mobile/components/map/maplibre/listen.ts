@@ -48,6 +48,8 @@ function listenForPresses(map: MapLibreMap, props: RefObject<SurfaceProps>): voi
 export function listen(map: MapLibreMap, props: RefObject<SurfaceProps>): void {
   listenForPresses(map, props);
   map.on('movestart', ({ originalEvent }) => originalEvent && props.current.onUserMove());
+  // A wheel's zoom starts without an original event.
+  map.on('wheel', () => props.current.onUserMove());
   // A move also ends when the next one cuts it short, which shows only a moment later.
   map.on('moveend', () =>
     queueMicrotask(() => {
