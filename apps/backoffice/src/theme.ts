@@ -3,6 +3,10 @@ import { defaultDarkTheme, defaultLightTheme, type RaThemeOptions } from 'react-
 /** The app's orange for pins, and its shades that are readable as text on each ground. */
 export const ACCENT = { pin: '#E8590C', onLight: '#C4470A', onDark: '#FF8A4C' };
 
+/** MUI's own shades fall short of 4.5:1 on these grounds. */
+const ERROR = { light: '#B3261E', dark: '#FFB4AB' };
+const INFO = { light: '#01579B', dark: '#81D4FA' };
+
 const fontFamily = 'system-ui, "Hiragino Sans", "Yu Gothic UI", Meiryo, "Noto Sans CJK JP", sans-serif';
 
 function withAccent(
@@ -10,18 +14,30 @@ function withAccent(
   main: string,
   background: { default: string; paper: string },
 ): RaThemeOptions {
+  const mode = base.palette?.mode ?? 'light';
   const outlined = {
     defaultProps: { variant: 'outlined', margin: 'dense', size: 'small', fullWidth: true },
   } as const;
   return {
     ...base,
-    palette: { mode: base.palette?.mode, primary: { main }, secondary: { main }, background },
+    palette: {
+      mode,
+      primary: { main },
+      secondary: { main },
+      error: { main: ERROR[mode] },
+      info: { main: INFO[mode] },
+      background,
+    },
     shape: { borderRadius: 8 },
     typography: { ...base.typography, fontFamily, button: { textTransform: 'none', fontWeight: 600 } },
     components: {
       ...base.components,
       MuiTextField: outlined,
       MuiFormControl: outlined,
+      MuiFormHelperText: { styleOverrides: { root: { marginBottom: 4 } } },
+      RaSimpleFormIterator: {
+        styleOverrides: { root: { '& .RaSimpleFormIterator-action': { visibility: 'visible' } } },
+      },
       MuiCard: { defaultProps: { variant: 'outlined' } },
       MuiAppBar: { defaultProps: { elevation: 0 } },
       RaMenuItemLink: {

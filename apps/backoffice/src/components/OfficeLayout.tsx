@@ -3,7 +3,15 @@ import LocalParking from '@mui/icons-material/LocalParking';
 import UploadFile from '@mui/icons-material/UploadFileOutlined';
 import { Typography } from '@mui/material';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AppBar, Layout, Menu, TitlePortal, useTranslate } from 'react-admin';
+import {
+  AppBar,
+  Layout,
+  LocalesMenuButton,
+  Menu,
+  TitlePortal,
+  ToggleThemeButton,
+  useTranslate,
+} from 'react-admin';
 import { useCity, useLanguage } from '../hooks/useCity';
 
 function OfficeBar(): ReactElement {
@@ -14,7 +22,15 @@ function OfficeBar(): ReactElement {
     document.title = `${name} ${translate('app.title')}`;
   }, [language, name, translate]);
   return (
-    <AppBar>
+    // There is no refresh button, since loading a record again would replace what has been typed.
+    <AppBar
+      toolbar={
+        <>
+          <LocalesMenuButton />
+          <ToggleThemeButton />
+        </>
+      }
+    >
       <TitlePortal />
       <Typography noWrap sx={{ mx: 2, display: { xs: 'none', md: 'block' } }}>
         {name}

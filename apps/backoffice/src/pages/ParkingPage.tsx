@@ -1,11 +1,12 @@
 import { Button, Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { NumberInput, useTranslate } from 'react-admin';
+import { Link } from 'react-router-dom';
 import { BilingualText } from '../components/inputs/text';
 import { RecordPage, Section } from '../components/RecordPage';
 
 const listOf = (category: string): string =>
-  `#/spots?filter=${encodeURIComponent(JSON.stringify({ category }))}`;
+  `/spots?filter=${encodeURIComponent(JSON.stringify({ category }))}`;
 
 export function ParkingPage(): ReactElement {
   const translate = useTranslate();
@@ -18,7 +19,7 @@ export function ParkingPage(): ReactElement {
       <Section title="parking.members" hint="parking.membersHint">
         <Stack direction="row" sx={{ gap: 1 }}>
           {['parking', 'issuing_shop'].map((category) => (
-            <Button key={category} variant="outlined" href={listOf(category)}>
+            <Button key={category} variant="outlined" component={Link} to={listOf(category)}>
               {translate(`categories.${category}`)}
             </Button>
           ))}

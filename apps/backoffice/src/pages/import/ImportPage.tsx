@@ -14,6 +14,7 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useRef, useState } from 'react';
 import { type HttpError, Title, useTranslate } from 'react-admin';
+import { Link } from 'react-router-dom';
 import { type ImportRequest, sendImport } from '../../api/uploads';
 import { Section } from '../../components/RecordPage';
 import { useLanguage } from '../../hooks/useCity';
@@ -31,7 +32,14 @@ function Done({ report, kept }: { report: ImportReport; kept: number }): ReactEl
     left: left.length - kept,
   };
   return (
-    <Alert severity="success" action={<Button href="#/spots">{translate('import.seeSpots')}</Button>}>
+    <Alert
+      severity="success"
+      action={
+        <Button component={Link} to="/spots">
+          {translate('import.seeSpots')}
+        </Button>
+      }
+    >
       <AlertTitle>{translate('import.done')}</AlertTitle>
       {translate('import.doneCounts', counts)}
     </Alert>
