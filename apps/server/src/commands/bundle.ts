@@ -1,10 +1,8 @@
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { Command } from 'commander';
-import { writeBundle } from '../basemap/writeBundle';
 import { CommandError } from '../errors';
 import { PACKAGE_ROOT } from '../paths';
-import { openServices } from '../services';
 import { type CityOptions, toServiceOptions, withCityOptions } from './cityOptions';
 
 const APP_DIR = join(PACKAGE_ROOT, 'apps', 'mobile');
@@ -16,6 +14,8 @@ export const bundleCommand = withCityOptions(new Command('bundle'))
     if (!out && !existsSync(APP_DIR))
       throw new CommandError("The app's source is not here. Give --out its apps/mobile/.city folder.");
     const outDir = resolve(out ?? join(APP_DIR, '.city'));
+    const { openServices } = await import('../services');
+    const { writeBundle } = await import('../basemap/writeBundle');
     const services = await openServices(await toServiceOptions(options));
     const shelters = await writeBundle(services, outDir).finally(() => services.db.destroy());
     console.log(`Wrote the map of ${services.folder.city.name.ja} and ${shelters} shelters to ${outDir}`);
