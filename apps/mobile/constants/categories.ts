@@ -12,3 +12,14 @@ export const CATEGORY_LOOKS = {
   issuing_shop: { icon: 'ticket', color: '#A35F00' },
   trial_zone: { icon: 'water', color: '#0B7285' },
 } as const satisfies Record<Category, { icon: IconName; color: string }>;
+
+/** The categories that have a tile and a chip. Shops that issue tickets are found under Shops and Parking. */
+export const BROWSED_CATEGORIES = [
+  'event',
+  'shop',
+  'sightseeing',
+  'townwalk',
+  'shelter',
+  'parking',
+  'trial_zone',
+] as const satisfies Category[];

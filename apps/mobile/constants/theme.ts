@@ -61,7 +61,7 @@ export const PALETTES: Record<Scheme, Colors> = { light, dark };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 export const radius = { sm: 6, md: 8, lg: 10, xl: 12, sheet: 14, round: 999 } as const;
-export const size = { touch: 44, field: 48, row: 56, phoneWidth: 430 } as const;
+export const size = { touch: 44, field: 48, row: 56, narrowPhone: 375, phoneWidth: 430 } as const;
 export const shadow = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.12)' } as const;
 
 export const FONTS = { regular: 'NotoSansJP_400Regular', bold: 'NotoSansJP_700Bold' } as const;

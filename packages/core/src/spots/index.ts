@@ -1,0 +1,7 @@
+export * from './events';
+export * from './filter';
+export { foldText } from './fold';
+export * from './order';
+export * from './place';
+export * from './search';
+export * from './shelters';

@@ -1,0 +1,21 @@
+import type { Language } from '../text';
+import type { HazardKind } from '../wire';
+import { isSpot, type Place } from './place';
+
+/** False when the designations are unknown: unknown is never safe. */
+export const isDesignatedFor = (place: Place, hazard: HazardKind): boolean =>
+  isSpot(place) && (place.hazards?.some(({ kind }) => kind === hazard) ?? false);
+
+export const hasUnknownHazards = (place: Place): boolean =>
+  isSpot(place) && place.category === 'shelter' && place.hazards === undefined;
+
+function ordinal(number: number): string {
+  const isTeen = Math.floor(number / 10) % 10 === 1;
+  return number + ((!isTeen && ['th', 'st', 'nd', 'rd'][number % 10]) || 'th');
+}
+
+/** Conditions are published in Japanese only. The usual one has an English form; any other stays as written. */
+export function hazardNote(note: string, language: Language): string {
+  const floor = /^(\d+)(?:階|F)以上$/.exec(note.normalize('NFKC').trim())?.[1];
+  return language === 'en' && floor ? `${ordinal(Number(floor))} floor and up` : note;
+}
