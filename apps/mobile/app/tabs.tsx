@@ -6,6 +6,8 @@ import { FavoritesScreen } from './library/FavoritesScreen';
 import { NoticesScreen } from './notices/NoticesScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 
+const isTrue = (value: string): boolean => value === 'true';
+
 export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
@@ -13,7 +15,7 @@ export const Tabs = createBottomTabNavigator({
     Home: { screen: HomeScreen, linking: '' },
     Map: {
       screen: MapScreen,
-      linking: { path: 'map', parse: { coupons: (value: string): boolean => value === 'true' } },
+      linking: { path: 'map', parse: { coupons: isTrue, search: isTrue } },
     },
     Favorites: { screen: FavoritesScreen, linking: 'favorites' },
     Notices: { screen: NoticesScreen, linking: 'notices' },

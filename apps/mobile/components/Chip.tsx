@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { type ColorName, radius, size, space } from '@/constants/theme';
@@ -27,6 +27,8 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   onMap?: boolean;
   icon?: IconName;
   iconTint?: string;
+  /** In place of the icon. */
+  leading?: ReactNode;
   trailingIcon?: IconName;
 }
 
@@ -36,6 +38,7 @@ export function Chip({
   onMap,
   icon,
   iconTint,
+  leading,
   trailingIcon,
   style,
   ...props
@@ -52,7 +55,7 @@ export function Chip({
       style={[styles.target, style]}
     >
       <View style={[styles.chip, { backgroundColor: colors[fill], borderColor: colors[edge] }]}>
-        {icon && <Icon name={icon} size={15} color={ink} tint={iconTint} />}
+        {leading ?? (icon && <Icon name={icon} size={15} color={ink} tint={iconTint} />)}
         <Text bold size="small" color={ink} numberOfLines={1} style={styles.label}>
           {label}
         </Text>

@@ -17,10 +17,10 @@ export const browse = defineTexts(
     search: {
       label: 'スポットを検索',
       clear: '検索をクリア',
+      leave: '検索を閉じる',
       recent: '最近の検索',
       forget: '履歴を消去',
     },
-    filters: '絞り込み',
     all: 'すべて',
     coupons: 'クーポン',
     period: { any: 'すべての日程', today: '今日', weekend: '今週末' },
@@ -33,7 +33,7 @@ export const browse = defineTexts(
     sheltersOnly: '接続できるまで、避難場所のみ表示します。',
     area: { search: 'このエリアで検索', chip: 'このエリア', clear: 'エリアの絞り込みを解除' },
     nextHere: '重なったピン {{number}}/{{total}}・次へ',
-    sheet: { expand: 'リストを広げる', collapse: '地図を広げる', list: 'スポットの一覧' },
+    sheet: { expand: 'リストを広げる', collapse: '地図を広げる' },
     order: {
       distance: '近い順',
       simulated: '近い順（仮の現在地）',
@@ -58,6 +58,7 @@ export const browse = defineTexts(
       nothing: '該当するスポットがありません',
       spelling: 'ことばを短くするか、別の表記でお試しください。',
       unpublished: 'スポットが公開されると、ここに表示されます。',
+      startOver: '検索をやり直す',
       hidden_one: '絞り込みを外すと{{count}}件あります。',
       hidden_other: '絞り込みを外すと{{count}}件あります。',
       clear: {
@@ -88,10 +89,10 @@ export const browse = defineTexts(
     search: {
       label: 'Search spots',
       clear: 'Clear search',
+      leave: 'Close search',
       recent: 'Recent searches',
       forget: 'Clear history',
     },
-    filters: 'Filters',
     all: 'All',
     coupons: 'Coupons',
     period: { any: 'Any day', today: 'Today', weekend: 'This weekend' },
@@ -104,7 +105,7 @@ export const browse = defineTexts(
     sheltersOnly: 'Only shelters are on this device until it connects.',
     area: { search: 'Search this area', chip: 'This area', clear: 'Stop limiting to this area' },
     nextHere: '{{number}} of {{total}} here · Next',
-    sheet: { expand: 'Show more of the list', collapse: 'Show more of the map', list: 'List of spots' },
+    sheet: { expand: 'Show more of the list', collapse: 'Show more of the map' },
     order: {
       distance: 'Nearest first',
       simulated: 'Nearest to a simulated position',
@@ -129,6 +130,7 @@ export const browse = defineTexts(
       nothing: 'No places to show',
       spelling: 'Try fewer words, or another spelling.',
       unpublished: 'Spots appear here once the city publishes them.',
+      startOver: 'Start over',
       hidden_one: 'A filter is hiding {{count}} place.',
       hidden_other: 'A filter is hiding {{count}} places.',
       clear: {

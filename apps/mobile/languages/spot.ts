@@ -114,7 +114,8 @@ export const spot = defineTexts(
       explanation:
         'Sites are designated for each hazard separately. In an emergency, follow the city’s instructions.',
       unknown: 'Hazards unknown',
-      unknownHint: 'It is not known which hazards this site is for. Do not assume it is safe; check with the city.',
+      unknownHint:
+        'It is not known which hazards this site is for. Do not assume it is safe; check with the city.',
       none: 'Not designated for any hazard',
       notFor: 'Not designated for: {{hazards}}',
       withNote: '{{hazard}} ({{note}})',

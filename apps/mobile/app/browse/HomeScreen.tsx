@@ -43,7 +43,11 @@ export function HomeScreen(): ReactElement {
               detail={t('browse.home.transportHint')}
               onPress={() => navigation.navigate('Transport')}
             />
-            <Row icon="water-outline" label={t('spot.trialRules')} onPress={() => navigation.navigate('Trial')} />
+            <Row
+              icon="water-outline"
+              label={t('spot.trialRules')}
+              onPress={() => navigation.navigate('Trial')}
+            />
           </Card>
         </>
       ) : (

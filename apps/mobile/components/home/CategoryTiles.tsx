@@ -27,7 +27,9 @@ export function CategoryTiles(): ReactElement {
           key={category}
           {...CATEGORY_LOOKS[category]}
           label={t(`common.category.${category}`)}
-          detail={complete || counts[category] ? t('browse.count', { count: counts[category] ?? 0 }) : unknown}
+          detail={
+            complete || counts[category] ? t('browse.count', { count: counts[category] ?? 0 }) : unknown
+          }
           onPress={() => navigation.navigate('Tabs', { screen: 'Map', params: { category } })}
         />
       ))}

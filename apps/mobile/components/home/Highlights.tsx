@@ -67,7 +67,12 @@ const styles = StyleSheet.create({
   section: { gap: space.sm },
   strip: { marginHorizontal: -space.lg },
   cards: { paddingHorizontal: space.lg, gap: space.sm },
-  card: { width: CARD_WIDTH, borderRadius: radius.xl, borderWidth: StyleSheet.hairlineWidth, overflow: 'hidden' },
+  card: {
+    width: CARD_WIDTH,
+    borderRadius: radius.xl,
+    borderWidth: StyleSheet.hairlineWidth,
+    overflow: 'hidden',
+  },
   photo: { width: '100%', aspectRatio: 3 / 2 },
   texts: { paddingHorizontal: space.md, paddingVertical: space.sm },
   tag: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm, alignItems: 'flex-start' },

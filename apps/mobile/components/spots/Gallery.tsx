@@ -43,7 +43,12 @@ export function Gallery({ spot }: { spot: Spot }): ReactElement {
       {total > 1 && (
         <View style={styles.controls}>
           <Tag icon="images-outline" label={`${page + 1} / ${total}`} />
-          <IconButton floating icon="chevron-forward" label={t('spot.nextPhoto')} onPress={() => turnTo(page + 1)} />
+          <IconButton
+            floating
+            icon="chevron-forward"
+            label={t('spot.nextPhoto')}
+            onPress={() => turnTo(page + 1)}
+          />
         </View>
       )}
     </View>

@@ -30,7 +30,9 @@ export function SpotFacts({ spot }: { spot: Spot }): ReactElement {
         icon="location-outline"
         label={address || t('spot.showOnMap')}
         detail={address && t('spot.showOnMap')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Map', params: { spotId: spot.id } }, { pop: true })}
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'Map', params: { spotId: spot.id } }, { pop: true })
+        }
       />
       {phone ? (
         <Row
@@ -41,7 +43,11 @@ export function SpotFacts({ spot }: { spot: Spot }): ReactElement {
         />
       ) : null}
       {spot.category === 'trial_zone' && (
-        <Row icon="document-text-outline" label={t('spot.trialRules')} onPress={() => navigation.navigate('Trial')} />
+        <Row
+          icon="document-text-outline"
+          label={t('spot.trialRules')}
+          onPress={() => navigation.navigate('Trial')}
+        />
       )}
     </Section>
   );

@@ -37,7 +37,9 @@ export function SpotHeading({ spot }: { spot: Spot }): ReactElement {
       <View style={styles.tags}>
         <Tag icon={CATEGORY_LOOKS[spot.category].icon} label={t(`spot.kind.${spot.category}`)} />
         <EventTag spot={spot} />
-        {parkingRole(spot) === 'issuing_shop' && <Tag tone="info" icon="car" label={t('spot.parking.badge')} />}
+        {parkingRole(spot) === 'issuing_shop' && (
+          <Tag tone="info" icon="car" label={t('spot.parking.badge')} />
+        )}
         {distance && (
           <Text bold size="small" color="accentText">
             {t('spot.straightLine', { distance })}

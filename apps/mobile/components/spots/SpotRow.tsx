@@ -162,5 +162,11 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   texts: { flex: 1, gap: space.xs / 2 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs / 2 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs / 2,
+  },
 });

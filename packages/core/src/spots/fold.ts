@@ -26,5 +26,9 @@ const LONG_VOWEL =
 
 /** Folded kana as romaji usually spells it, with no long vowels: らーめん is "ramen" and とうきょう "tokyo". */
 export function shortenSounds(folded: string): string {
-  return folded.replace(/ー/g, '').replace(/づ/g, 'ず').replace(/ぢ/g, 'じ').replace(LONG_VOWEL, '$1$2$3$4$5');
+  return folded
+    .replace(/ー/g, '')
+    .replace(/づ/g, 'ず')
+    .replace(/ぢ/g, 'じ')
+    .replace(LONG_VOWEL, '$1$2$3$4$5');
 }

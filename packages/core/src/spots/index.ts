@@ -5,3 +5,4 @@ export * from './order';
 export * from './place';
 export * from './search';
 export * from './shelters';
+export * from './view';

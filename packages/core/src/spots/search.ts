@@ -67,7 +67,7 @@ const [LETTER_A, LETTER_Z] = [0x61, 0x7a];
 function mark({ text, ends }: Column, needle: string, score: number, scores: Scores): void {
   const wantsWordStart = score > SCORE.nearName && /^[a-z]/.test(needle);
   let place = 0;
-  for (let at = text.indexOf(needle); at >= 0; ) {
+  for (let at = text.indexOf(needle); at >= 0;) {
     while (ends[place]! < at) place++;
     const before = wantsWordStart ? text.charCodeAt(at - 1) : 0;
     const earned = before >= LETTER_A && before <= LETTER_Z ? SCORE.nearName : score;

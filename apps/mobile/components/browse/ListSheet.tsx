@@ -1,0 +1,78 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { OfflineBar } from '@/components/OfflineBar';
+import { radius, shadow } from '@/constants/theme';
+import type { BrowseResults } from '@/hooks/useBrowseResults';
+import type { ListActivity } from '@/hooks/useSteadyOrigin';
+import { useColors } from '@/hooks/useTheme';
+import { moveSheet, SHEET_STOPS, type SheetStop, useBrowse } from '@/stores/browseStore';
+import { PlaceList } from './PlaceList';
+import { HANDLE_HEIGHT, RowCount, SheetHandle } from './SheetHandle';
+
+interface ListSheetProps {
+  results: BrowseResults;
+  activity: ListActivity;
+  heights: Record<SheetStop, number>;
+  screenHeight: number;
+}
+
+/**
+ * Only the handle drags the sheet, so the list scrolls at every height. The library lays its content out at
+ * full height, partly below the screen; the list is cut to what shows, or its last rows could not be reached.
+ */
+export function ListSheet({ results, activity, heights, screenHeight }: ListSheetProps): ReactElement {
+  const colors = useColors();
+  const sheet = useRef<BottomSheet>(null);
+  const wanted = useBrowse((state) => state.sheet);
+  const [first] = useState(wanted);
+  const [reached, setReached] = useState(wanted);
+  const { peek, half, full } = heights;
+  const snapPoints = useMemo(() => [peek, half, full], [peek, half, full]);
+  useEffect(() => sheet.current?.snapToIndex(SHEET_STOPS.indexOf(wanted)), [wanted]);
+
+  const top = useSharedValue(screenHeight);
+  const resting = wanted === 'full' ? full : half;
+  const listHeight = useAnimatedStyle(() => ({
+    height: (screenHeight - top.get() > resting + 1 ? full : resting) - HANDLE_HEIGHT,
+  }));
+
+  const arrive = (index: number): void => {
+    const stop = SHEET_STOPS[index];
+    if (!stop) return;
+    setReached(stop);
+    moveSheet(stop);
+  };
+  return (
+    <RowCount value={results.rows.length}>
+      <BottomSheet
+        ref={sheet}
+        index={SHEET_STOPS.indexOf(first)}
+        snapPoints={snapPoints}
+        animatedPosition={top}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        handleComponent={SheetHandle}
+        backgroundComponent={null}
+        onChange={arrive}
+        // By default the sheet is one element to a screen reader, which then cannot reach the rows.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        style={[styles.sheet, { backgroundColor: colors.card }]}
+      >
+        <Animated.View style={listHeight}>
+          <OfflineBar />
+          <PlaceList results={results} activity={activity} settled={reached === wanted} />
+        </Animated.View>
+      </BottomSheet>
+    </RowCount>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { ...shadow, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+});

@@ -1,0 +1,80 @@
+import type { LatLng } from '@city-guide/core/geo';
+import {
+  createSearch,
+  findRemedy,
+  listPlaces,
+  orderByDistance,
+  orderByName,
+  type Place,
+  placeTest,
+  type Remedy,
+} from '@city-guide/core/spots';
+import { useEffect, useMemo } from 'react';
+import { useBrowse } from '@/stores/browseStore';
+import { useCouponSpotIds } from './useCouponSpotIds';
+import { useFormat } from './useFormat';
+import { useGroupPlaces, useMySpots } from './useLibraryPlaces';
+import { useToday, useVisibleSpots } from './useVisibleSpots';
+
+export interface BrowseResults {
+  /** In the list's order. */
+  rows: Place[];
+  /** What has a pin: the rows, and whatever only the area leaves out. Moving about does not change it. */
+  pinned: Place[];
+  /** What the category holds before its own refinements, for their counts. */
+  inCategory: Place[];
+  /** When there are no rows, the filter to blame. */
+  remedy: Remedy | null;
+  searching: boolean;
+  groupColor: string | undefined;
+}
+
+/** Each step is kept apart, so that a keystroke only scans, and a move only sorts. */
+export function useBrowseResults(origin: LatLng | null): BrowseResults {
+  const choices = useBrowse((state) => state.choices);
+  const query = useBrowse((state) => state.query);
+  const typing = useBrowse((state) => state.typing);
+  const { language, utcOffset } = useFormat();
+  const today = useToday();
+  const spots = useVisibleSpots();
+  const mySpots = useMySpots();
+  const group = useGroupPlaces(choices.group) ?? undefined;
+  const couponIds = useCouponSpotIds();
+  const coupons = choices.coupons ? couponIds : undefined;
+
+  const places = useMemo((): Place[] => [...mySpots, ...spots], [mySpots, spots]);
+  const search = useMemo(() => createSearch(places), [places]);
+  useEffect(() => void (typing && search.prepare()), [typing, search]);
+  const scores = useMemo(() => search.score(query), [search, query]);
+  const order = useMemo(
+    () => (origin ? orderByDistance(places, origin) : orderByName(places, language)),
+    [places, origin, language],
+  );
+
+  const filter = useMemo(() => ({ ...choices, group, coupons }), [choices, group, coupons]);
+  const passes = useMemo(() => {
+    const passing = (loosened: object): boolean[] =>
+      places.map(placeTest({ ...filter, ...loosened }, today, utcOffset));
+    return {
+      list: passing({}),
+      map: passing({ area: undefined }),
+      category: passing({ period: undefined, hazard: undefined, role: undefined }),
+    };
+  }, [places, filter, today, utcOffset]);
+  const listed = useMemo(() => order.filter((at) => passes.list[at]), [order, passes]);
+  const rows = useMemo(() => listPlaces(places, listed, scores), [places, listed, scores]);
+
+  const matches = useMemo(() => {
+    const among = (passing: boolean[]): Place[] =>
+      places.filter((_, at) => passing[at] && (!scores || scores[at]));
+    return { pinned: among(passes.map), inCategory: filter.category ? among(passes.category) : [] };
+  }, [places, passes, scores, filter]);
+
+  return {
+    ...matches,
+    rows,
+    remedy: rows.length > 0 ? null : findRemedy(listPlaces(places, order, scores), filter, today, utcOffset),
+    searching: scores !== null,
+    groupColor: group?.group.color,
+  };
+}
