@@ -13,13 +13,13 @@ export interface Choices extends Omit<PlaceFilter, 'group' | 'coupons'> {
 }
 
 /** What another screen, or a link, asks Map & List to show. */
-export interface MapRequest {
+export type MapRequest = Readonly<{
   category?: string;
   groupId?: string;
   spotId?: string;
   coupons?: boolean;
   search?: boolean;
-}
+}>;
 
 export const SHEET_STOPS = ['peek', 'half', 'full'] as const;
 export type SheetStop = (typeof SHEET_STOPS)[number];

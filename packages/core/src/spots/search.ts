@@ -92,7 +92,7 @@ function scoreWord(index: SearchIndex, word: string): Scores {
 }
 
 function requireBoth(total: Scores, next: Scores): Scores {
-  for (let at = 0; at < total.length; at++) total[at] = total[at] && next[at] && total[at]! + next[at]!;
+  for (let at = 0; at < total.length; at++) total[at] = total[at] && next[at] ? total[at]! + next[at]! : 0;
   return total;
 }
 
