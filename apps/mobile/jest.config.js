@@ -26,7 +26,11 @@ module.exports = {
     './test/setup/nativeModules.ts',
   ],
   setupFilesAfterEnv: ['./test/setup/eachTest.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The source, which Metro uses too. The CommonJS build's worklets capture all of react-native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNBUILT.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',

@@ -25,7 +25,8 @@ test('acceptance 1: pins and rows appear, nearest first', async () => {
   await launchApp();
   await openTab('Map');
   expect(rowNames()).toEqual(BY_DISTANCE);
-  for (const distance of ['120 m', '600 m', '1.5 km', '3.0 km']) expect(screen.getByText(distance)).toBeOnTheScreen();
+  for (const distance of ['120 m', '600 m', '1.5 km', '3.0 km'])
+    expect(screen.getByText(distance)).toBeOnTheScreen();
   expect((await mapPinIds()).sort()).toEqual(BY_NAME);
 });
 
