@@ -7,6 +7,7 @@ import { checkBytecode } from './native/bytecode.mjs';
 import { checkProjects } from './native/projects.mjs';
 import { npm } from './run.mjs';
 
+/** @type {Record<string, typeof checkProjects>} */
 const CHECKS = { projects: checkProjects, bytecode: checkBytecode };
 const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(CHECKS);
 if (!wanted.every((name) => Object.hasOwn(CHECKS, name))) {

@@ -6,7 +6,10 @@ import { ROOT } from './run.mjs';
 const ORANGE = '#E8590C';
 const WHITE = '#FFFFFF';
 
-/** A street that winds from the walker's dot to a pin, centred in a square of 100. */
+/**
+ * A street that winds from the walker's dot to a pin, centred in a square of 100.
+ * @type {(color: string, scale: number) => string}
+ */
 const mark = (color, scale) => `
   <g transform="translate(50 50) scale(${scale}) translate(-50 -50)" fill="${color}">
     <path fill-rule="evenodd" d="M64 50C58 43 50 36.5 50 28a14 14 0 0 1 28 0c0 8.5-8 15-14 22z
@@ -15,8 +18,10 @@ const mark = (color, scale) => `
       stroke="${color}" stroke-width="5" stroke-linecap="round"/>
     <circle cx="26.5" cy="80.5" r="5.5"/>
   </g>`;
+/** @param {number} radius */
 const ground = (radius) => `<rect width="100" height="100" rx="${radius}" fill="${ORANGE}"/>`;
 
+/** @type {Record<string, { size: number, svg: string, opaque?: boolean }>} */
 const IMAGES = {
   // The App Store refuses an icon that has an alpha channel.
   'icon.png': { size: 1024, svg: ground(0) + mark(WHITE, 0.9), opaque: true },

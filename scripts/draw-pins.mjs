@@ -2,10 +2,14 @@
 // Run it after changing a category's look: npx tsx --tsconfig apps/mobile/tsconfig.json scripts/draw-pins.mjs
 import { copyFileSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { HEADING_IMAGE, MAP_PALETTES, PIN_BORDER, PIN_IMAGE_SCALE, PIN_RADIUS } from '@city-guide/core/map';
 import sharp from 'sharp';
-import { PIN_LOOKS } from '../apps/mobile/components/map/pinLooks.ts';
 import { ROOT } from './run.mjs';
+
+/** @typedef {{ icon: string, color: string, square?: boolean }} Look */
+/** @type {{ PIN_LOOKS: Record<string, Look> }} */
+const { PIN_LOOKS } = await import(pathToFileURL(join(ROOT, 'apps/mobile/components/map/pinLooks.ts')).href);
 
 const OUT = join(ROOT, 'apps/mobile/assets/pins');
 const IONICONS = join(ROOT, 'node_modules/ionicons');
@@ -13,6 +17,7 @@ const { pinEdge, user } = MAP_PALETTES.light;
 const PIN_SIZE = 2 * (PIN_RADIUS + PIN_BORDER + 1);
 const ICON_SIZE = 14;
 
+/** @param {string} icon */
 function glyph(icon) {
   const box = `x="${-ICON_SIZE / 2}" y="${-ICON_SIZE / 2}" width="${ICON_SIZE}" height="${ICON_SIZE}"`;
   return readFileSync(join(IONICONS, `dist/svg/${icon}.svg`), 'utf8').replace(
@@ -21,7 +26,9 @@ function glyph(icon) {
   );
 }
 
+/** @param {Look} look */
 function pin({ icon, color, square }) {
+  /** @type {(grow: number, fill: string) => string} */
   const shape = (grow, fill) => {
     const half = PIN_RADIUS + grow;
     return `<rect x="${-half}" y="${-half}" width="${2 * half}" height="${2 * half}" rx="${square ? 3 + grow : half}" ${fill}/>`;

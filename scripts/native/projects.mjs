@@ -20,10 +20,17 @@ const ANDROID_PERMISSIONS = [
   'RECEIVE_BOOT_COMPLETED',
 ];
 
+/** @typedef {[claim: string, holds: boolean][]} Findings */
+
+/** @param {string[]} path */
 const read = (...path) => readFileSync(join(...path), 'utf8');
-const listing = (dir) => (existsSync(dir) ? readdirSync(dir, { recursive: true }).sort() : []);
+/** @param {string} dir */
+const listing = (dir) =>
+  existsSync(dir) ? readdirSync(dir, { recursive: true, encoding: 'utf8' }).sort() : [];
+/** @type {(a: string[], b: string[]) => boolean} */
 const sameSet = (a, b) => isDeepStrictEqual(new Set(a), new Set(b));
 
+/** @param {string} dir */
 function prebuild(dir) {
   for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins'])
     cpSync(join(APP, name), join(dir, name), { recursive: true });
@@ -37,17 +44,23 @@ function prebuild(dir) {
   });
 }
 
-/** What Gradle's merge gives: the app's and its libraries' permissions, less those that the app removes. */
+/**
+ * The app's and its libraries' permissions, less those that the app removes, as Gradle merges them.
+ * @param {string} manifest
+ */
 function androidPermissions(manifest) {
   const libraries = Object.keys(JSON.parse(read(APP, 'package.json')).dependencies)
     .map((name) => join(MODULES, name, 'android/src/main/AndroidManifest.xml'))
     .filter((file) => existsSync(file));
-  const tags = [manifest, ...libraries.map((file) => read(file))].join().match(/<uses-permission[^>]+>/g);
-  const nameOf = (tag) => /android:name="[\w.]*?(\w+)"/.exec(tag)[1];
+  const tags =
+    [manifest, ...libraries.map((file) => read(file))].join().match(/<uses-permission[^>]+>/g) ?? [];
+  /** @param {string} tag */
+  const nameOf = (tag) => /android:name="[\w.]*?(\w+)"/.exec(tag)?.[1] ?? tag;
   const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
   return [...new Set(tags.map(nameOf))].filter((name) => !removed.includes(name));
 }
 
+/** @type {(main: string, basemap: string[]) => Findings} */
 function checkAndroid(main, basemap) {
   const manifest = read(main, 'AndroidManifest.xml');
   const permissions = androidPermissions(manifest);
@@ -65,10 +78,12 @@ function checkAndroid(main, basemap) {
   ];
 }
 
+/** @type {(app: string, basemap: string[]) => Findings} */
 function checkIos(app, basemap) {
   const plist = read(app, 'Info.plist');
   const project = read(`${app}.xcodeproj`, 'project.pbxproj');
-  const purposes = plist.match(/\w+UsageDescription/g);
+  const purposes = plist.match(/\w+UsageDescription/g) ?? [];
+  /** @param {string} language */
   const reason = (language) =>
     /NSLocationWhenInUseUsageDescription"? = "(.+)"/.exec(
       read(app, `Supporting/${language}.lproj/InfoPlist.strings`),
@@ -99,12 +114,13 @@ function checkIos(app, basemap) {
 /**
  * Runs `expo prebuild` on a copy of the app, with the bundle in CITY_BUNDLE.
  * @param {string} scratch
- * @returns {[claim: string, holds: boolean][]}
+ * @returns {Findings}
  */
 export function checkProjects(scratch) {
   const dir = join(scratch, 'app');
   prebuild(dir);
-  const basemap = listing(join(process.env.CITY_BUNDLE, 'basemap'));
+  const basemap = listing(join(process.env.CITY_BUNDLE ?? '', 'basemap'));
+  /** @param {string[]} path */
   const bundled = (...path) => basemap.some((file) => file.startsWith(join(...path)));
   return [
     [

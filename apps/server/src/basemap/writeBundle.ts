@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { listContent } from '../content/read';
-import { CommandError } from '../errors';
+import { CommandError, reasonOf } from '../errors';
 import type { Services } from '../services';
 import { exportBasemap } from './exportBasemap';
 
@@ -19,6 +19,15 @@ async function refuseForeignFolder(outDir: string): Promise<void> {
     throw new CommandError(`${outDir} holds files that are not a bundle. Give --out a new or empty folder.`);
 }
 
+async function scratchBeside(outDir: string): Promise<string> {
+  try {
+    await mkdir(dirname(outDir), { recursive: true });
+    return await mkdtemp(`${outDir}-partial-`);
+  } catch (error) {
+    throw new CommandError(`Cannot write to ${outDir} (${reasonOf(error)}). Give --out another folder.`);
+  }
+}
+
 /** Writes what a phone build carries, in place of any earlier bundle, and returns the number of shelters. */
 export async function writeBundle(services: Services, outDir: string): Promise<number> {
   await refuseForeignFolder(outDir);
@@ -27,8 +36,7 @@ export async function writeBundle(services: Services, outDir: string): Promise<n
     .filter(({ item, draft }) => item.category === 'shelter' && item.published && !draft)
     .map(({ item }) => item);
 
-  await mkdir(dirname(outDir), { recursive: true });
-  const scratch = await mkdtemp(`${outDir}-partial-`);
+  const scratch = await scratchBeside(outDir);
   try {
     await exportBasemap(services, join(scratch, BASEMAP));
     await writeFile(
