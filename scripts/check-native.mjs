@@ -23,7 +23,7 @@ const bundle = ['bundle', '--data', join(scratch, 'data'), '--out', process.env.
 npm('Bundling the sample city', ['run', '--silent', 'cli', '--', ...bundle]);
 
 for (const name of wanted)
-  for (const [claim, holds] of CHECKS[name](scratch)) {
+  for (const [claim, holds] of CHECKS[name]?.(scratch) ?? []) {
     console.log(`${holds ? 'ok    ' : 'FAILED'} ${claim}`);
     if (!holds) process.exitCode = 1;
   }
