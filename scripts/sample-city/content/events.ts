@@ -29,7 +29,7 @@ export const events = ({ blocks }: Town): SpotEntry[] => {
         'Two thousand fireworks from the breakwater. Kaigan Avenue gets busy, so come by bus or on foot.',
       ],
       phone: phone(202),
-      photos: ['fireworks', 'harbour-dusk'],
+      photos: ['fireworks-night', 'harbour-dusk'],
     },
     {
       id: 'event-crafts',

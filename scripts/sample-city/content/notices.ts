@@ -87,8 +87,8 @@ const NEWS: Entry[] = [
     publishAt: 'now-5h',
     title: '「みなと花火の夕べ」を開催します',
     titleEn: 'Harbour Fireworks this Sunday',
-    body: `![港に上がる花火](${photoPath('fireworks')})\n\n日曜の19時から、夢凪港で花火を打ち上げます。おすすめの観覧場所は**「みなと公園」**です。\n\n## ご来場の方へ\n\n- 18時から21時まで、海岸通りが混み合います\n- BRTは増便して運行します\n- 荒天のときは中止します\n\nくわしくは[花火の案内ページ](https://example.com/yumenagi/fireworks)と[会場マップ](https://example.com/yumenagi/map)をご覧ください。`,
-    bodyEn: `![Fireworks over the harbour](${photoPath('fireworks')})\n\nFireworks start at 19:00 on Sunday. The best view is from **Minato Park**.\n\n## If you are coming\n\n- Kaigan Avenue is busy from 18:00 to 21:00\n- Extra BRT buses will run\n- Stormy weather cancels the show\n\nSee the [fireworks page](https://example.com/yumenagi/fireworks) and the [site map](https://example.com/yumenagi/map) for more.`,
+    body: `![港に上がる花火](${photoPath('fireworks-night')})\n\n日曜の19時から、夢凪港で花火を打ち上げます。おすすめの観覧場所は**「みなと公園」**です。\n\n## ご来場の方へ\n\n- 18時から21時まで、海岸通りが混み合います\n- BRTは増便して運行します\n- 荒天のときは中止します\n\nくわしくは[花火の案内ページ](https://example.com/yumenagi/fireworks)と[会場マップ](https://example.com/yumenagi/map)をご覧ください。`,
+    bodyEn: `![Fireworks over the harbour](${photoPath('fireworks-night')})\n\nFireworks start at 19:00 on Sunday. The best view is from **Minato Park**.\n\n## If you are coming\n\n- Kaigan Avenue is busy from 18:00 to 21:00\n- Extra BRT buses will run\n- Stormy weather cancels the show\n\nSee the [fireworks page](https://example.com/yumenagi/fireworks) and the [site map](https://example.com/yumenagi/map) for more.`,
     spotIds: ['event-fireworks'],
   },
   {
