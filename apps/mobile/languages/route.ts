@@ -1,4 +1,96 @@
-// HANDOVER
 import { defineTexts } from './defineTexts';
 
-export const route = defineTexts({}, {});
+export const route = defineTexts(
+  {
+    mode: { walk: '徒歩', car: '車' },
+    preview: { walk: '徒歩{{duration}}', car: '車で{{duration}}' },
+    pickedPlace: '選んだ地点',
+    from: '{{name}}から',
+    fromHere: '現在地から',
+    fromSimulated: '{{name}}から（仮の現在地）',
+    start: '案内開始',
+    steps: '道順',
+    recenter: '現在地に戻る',
+    overview: 'ルート全体を表示',
+    stepFree: '階段を使わない',
+    endsShort: '道は目的地の手前{{distance}}で終わります。',
+    unavailable: '利用できません',
+    failure: {
+      offline: 'ルートの検索にはネット接続が必要です。つながると自動で検索します。',
+      outside_area: '出発地または目的地が、案内できる範囲の外にあります。',
+      no_route: 'ルートが見つかりません。出発地か目的地の近くに、通れる道がないようです。',
+      unavailable: 'ルートを取得できませんでした。',
+    },
+    gone: { title: 'この場所は案内できません', hint: '掲載が終わったか、削除された可能性があります。' },
+    denied: {
+      title: '位置情報の許可が必要です',
+      hint: 'ルートは現在地から検索します。設定で位置情報の利用を許可してください。',
+    },
+    locating: '現在地を確認しています…',
+    silent: {
+      title: '現在地を取得できません',
+      hint: '端末の位置情報がオンになっているか確かめて、空の見える場所でお試しください。',
+    },
+    outside: {
+      title: '現在地は{{city}}の外です',
+      hint: '着いてからのルートを、先に調べておけます。',
+      action: '{{name}}からのルートを見る',
+    },
+    beeline: {
+      text: '{{direction}}へ直線で{{distance}}',
+      caution: '道順ではありません。北を上にした方角と直線距離です。',
+    },
+    parking: {
+      title: '提携駐車場に停めて歩く',
+      drive: '{{name}}まで車で{{duration}}（{{distance}}）',
+      walk: 'お店まで徒歩{{duration}}（{{distance}}）',
+      free: '{{minutes}}分無料の駐車券がもらえます',
+    },
+  },
+  {
+    mode: { walk: 'Walk', car: 'Car' },
+    preview: { walk: '{{duration}} walk', car: '{{duration}} drive' },
+    pickedPlace: 'Chosen place',
+    from: 'From {{name}}',
+    fromHere: 'From your location',
+    fromSimulated: 'From {{name}} (simulated location)',
+    start: 'Start',
+    steps: 'Steps',
+    recenter: 'Recenter',
+    overview: 'Show the whole route',
+    stepFree: 'Step-free',
+    endsShort: 'The road ends {{distance}} short of the destination.',
+    unavailable: 'Unavailable',
+    failure: {
+      offline: 'Routes are found online. This one will load as soon as you are connected.',
+      outside_area: 'The start or the destination is outside the area that this guide covers.',
+      no_route: 'No route was found. There may be no usable road near the start or the destination.',
+      unavailable: 'The route could not be loaded.',
+    },
+    gone: { title: 'No route to this place', hint: 'It is no longer available, or has been deleted.' },
+    denied: {
+      title: 'Allow location to get a route',
+      hint: 'A route starts from where you are, so the app needs your location. You can allow it in Settings.',
+    },
+    locating: 'Finding your location…',
+    silent: {
+      title: 'Your location was not found',
+      hint: 'Check that location is switched on, and try where you can see the sky.',
+    },
+    outside: {
+      title: 'You are not in {{city}} yet',
+      hint: 'You can look at the way from where you will arrive.',
+      action: 'Plan from {{name}}',
+    },
+    beeline: {
+      text: '{{distance}} {{direction}} in a straight line',
+      caution: 'This is not a route, only the direction, with north up.',
+    },
+    parking: {
+      title: 'Park and walk',
+      drive: 'Drive {{duration}} ({{distance}}) to {{name}}',
+      walk: 'Walk {{duration}} ({{distance}}) to the shop',
+      free: 'This shop gives a {{minutes}}-minute free parking ticket',
+    },
+  },
+);

@@ -24,6 +24,10 @@ interface LocationState {
   /** Where the app takes the user to be: `reported`, or the simulated position. */
   position: DevicePosition | null;
   simulated: boolean;
+  /** What a simulated trip puts in the place of any other position. */
+  fed: DevicePosition | null;
+  /** Guidance is running, and needs a fix each second. */
+  precise: boolean;
 }
 
 export const useLocation = create<LocationState>(() => ({
@@ -31,6 +35,8 @@ export const useLocation = create<LocationState>(() => ({
   reported: null,
   position: null,
   simulated: false,
+  fed: null,
+  precise: false,
 }));
 
 let stopWatching: Promise<() => void> | null = null;
@@ -38,8 +44,8 @@ let stopWatching: Promise<() => void> | null = null;
 /** Nobody is really in the sample town, so the preview stands at its start, unless permission is denied. */
 function simulatedPosition(city: City | undefined, reported: DevicePosition | null): DevicePosition | null {
   if (!IS_PREVIEW || !city?.sample || (reported && isWithin(reported, city.bounds))) return null;
-  const { position, simulated } = useLocation.getState();
-  return simulated
+  const { position, simulated, fed } = useLocation.getState();
+  return simulated && !fed
     ? position
     : {
         lat: city.start.lat,
@@ -51,16 +57,17 @@ function simulatedPosition(city: City | undefined, reported: DevicePosition | nu
       };
 }
 
-function update(change: Partial<Pick<LocationState, 'permission' | 'reported'>>): void {
-  const { permission, reported } = { ...useLocation.getState(), ...change };
+function update(change: Partial<Pick<LocationState, 'permission' | 'reported' | 'fed'>>): void {
+  const { permission, reported, fed } = { ...useLocation.getState(), ...change };
   if (permission === 'denied' || permission === 'checking') {
-    useLocation.setState({ permission, reported: null, position: null, simulated: false });
+    useLocation.setState({ permission, reported: null, position: null, simulated: false, fed: null });
     return;
   }
-  const simulated = simulatedPosition(useContent.getState().content?.city, reported);
+  const simulated = fed ?? simulatedPosition(useContent.getState().content?.city, reported);
   useLocation.setState({
     permission,
     reported,
+    fed,
     position: simulated ?? reported,
     simulated: simulated !== null,
   });
@@ -88,12 +95,31 @@ function stopWatch(): void {
   stopWatching = null;
 }
 
+function restartWatch(): void {
+  stopWatch();
+  const { permission, precise } = useLocation.getState();
+  if (permission !== 'granted') return;
+  stopWatching = watchPosition(precise, receive);
+  stopWatching.catch(reportError);
+}
+
+/** Follows the position as closely as the device can, until the returned function is called. */
+export function watchPrecisely(): () => void {
+  const setPrecise = (precise: boolean): void => {
+    useLocation.setState({ precise });
+    if (stopWatching) restartWatch();
+  };
+  setPrecise(true);
+  return () => setPrecise(false);
+}
+
+/** Puts the user somewhere, for a simulated trip. Null goes back to where they are. */
+export const feedPosition = (fed: DevicePosition | null): void => update({ fed });
+
 function applyPermission({ status }: Location.LocationPermissionResponse): void {
   update({ permission: status });
-  stopWatch();
+  restartWatch();
   if (status !== 'granted') return;
-  stopWatching = watchPosition(false, receive);
-  stopWatching.catch(reportError);
   Location.getLastKnownPositionAsync()
     .then((last) => last && !useLocation.getState().reported && receive(last))
     .catch(reportError);

@@ -1,7 +1,8 @@
 import { ARRIVED_WITHIN_M, type Course } from './course';
 import { type Cue, dueCue, NOTHING_CUED } from './cues';
 import { type Estimate, estimateFrom, type Fix } from './estimate';
-import { between, length, offsetFrom } from './plane';
+import { onEarth } from './path';
+import { between, length, offsetFrom, type Vector } from './plane';
 import { isSettled, startTracking, track, type Tracking } from './tracking';
 
 export type Ending = 'arrived' | 'routeEnded';
@@ -27,6 +28,7 @@ export type GuidanceEvent =
 export interface Bookmark {
   alongM: number;
   cued: number;
+  ending: Ending | null;
 }
 
 const PASSED_BY_M = 6;
@@ -48,7 +50,7 @@ function stepAfter({ steps }: Course, alongM: number, from: number): number {
 
 export function startGuidance(
   course: Course,
-  { alongM, cued }: Bookmark = { alongM: 0, cued: NOTHING_CUED },
+  { alongM, cued, ending }: Bookmark = { alongM: 0, cued: NOTHING_CUED, ending: null },
 ): Guidance {
   const nextStep = stepAfter(course, alongM, 1);
   return {
@@ -59,11 +61,15 @@ export function startGuidance(
     cued,
     speedMps: 0,
     lingeredSec: 0,
-    ending: null,
+    ending,
   };
 }
 
-export const bookmarkOf = ({ tracking, cued }: Guidance): Bookmark => ({ alongM: tracking.alongM, cued });
+export const bookmarkOf = ({ tracking, cued, ending }: Guidance): Bookmark => ({
+  alongM: tracking.alongM,
+  cued,
+  ending,
+});
 
 function checkEnding(
   state: Guidance,
@@ -98,15 +104,13 @@ function changesBetween(before: Guidance, after: Guidance): GuidanceEvent[] {
   return was.phase === 'off' ? [{ type: 'backOnRoute' }] : [];
 }
 
-/** Takes in one fix. It reads no clock and changes nothing, so any trip can be replayed. */
-export function advance(before: Guidance, fix: Fix): { state: Guidance; events: GuidanceEvent[] } {
-  const { course } = before;
-  const sinceSec = fix.timeSec - (before.estimate?.timeSec ?? -Infinity);
-  const repeated = sinceSec <= 0 && sinceSec > -OUT_OF_ORDER_SEC;
-  if (repeated || !Number.isFinite(fix.timeSec + fix.lat + fix.lng)) return { state: before, events: [] };
+export interface Outcome {
+  state: Guidance;
+  events: GuidanceEvent[];
+}
 
-  const seconds = Math.min(Math.abs(sinceSec), 5);
-  const estimate = estimateFrom(before.estimate, fix, offsetFrom(course.path.origin, fix));
+function moveOn(before: Guidance, estimate: Estimate, seconds: number): Outcome {
+  const { course } = before;
   const tracking = before.ending
     ? before.tracking
     : track(course, before.tracking, before.estimate, estimate);
@@ -126,4 +130,21 @@ export function advance(before: Guidance, fix: Fix): { state: Guidance; events: 
     !state.ending && tracking.phase === 'following' && dueCue(course, { ...state, alongM: tracking.alongM });
   if (!due) return { state, events };
   return { state: { ...state, cued: due.cued }, events: [...events, { type: 'cue', cue: due.cue }] };
+}
+
+/** Takes in one fix. It reads no clock and changes nothing, so any trip can be replayed. */
+export function advance(before: Guidance, fix: Fix): Outcome {
+  const sinceSec = fix.timeSec - (before.estimate?.timeSec ?? -Infinity);
+  const repeated = sinceSec <= 0 && sinceSec > -OUT_OF_ORDER_SEC;
+  if (repeated || !Number.isFinite(fix.timeSec + fix.lat + fix.lng)) return { state: before, events: [] };
+  const estimate = estimateFrom(before.estimate, fix, offsetFrom(before.course.path.origin, fix));
+  return moveOn(before, estimate, Math.min(Math.abs(sinceSec), 5));
+}
+
+/** Starts on another route, and keeps what is known of the traveller and their phone. */
+export function changeCourse({ course: old, estimate, speedMps }: Guidance, course: Course): Outcome {
+  const state = { ...startGuidance(course), speedMps };
+  if (!estimate) return { state, events: [] };
+  const carried = (point: Vector): Vector => offsetFrom(course.path.origin, onEarth(old.path, point));
+  return moveOn(state, { ...estimate, at: carried(estimate.at), lastFix: carried(estimate.lastFix) }, 0);
 }

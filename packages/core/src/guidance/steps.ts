@@ -11,6 +11,8 @@ export interface GuideStep extends Pick<RouteStep, 'maneuver' | 'street' | 'stre
   crossing?: boolean;
   /** For `depart`, the way to set off. */
   headingDeg?: number;
+  /** For `arrive`: the road ends short of the destination. */
+  short?: boolean;
 }
 
 type PlacedStep = RouteStep & GuideStep;
@@ -64,7 +66,7 @@ function asOneStep(path: Path, junction: PlacedStep[]): GuideStep[] {
 }
 
 /** Always begins with `depart` and ends with `arrive`, whatever steps the route came with. */
-export function guideSteps(route: Route, path: Path): GuideStep[] {
+export function guideSteps(route: Route, path: Path, endsShort: boolean): GuideStep[] {
   let secondsLeft = route.durationSec;
   const placed = route.steps.map((step): PlacedStep => {
     const here = {
@@ -86,5 +88,5 @@ export function guideSteps(route: Route, path: Path): GuideStep[] {
     const newStreet = step.street !== undefined && step.street !== steps.at(-1)!.street;
     if (step.maneuver !== 'straight' || newStreet) steps.push(step);
   }
-  return [...steps, { maneuver: 'arrive', alongM: path.lengthM, secondsLeft: 0 }];
+  return [...steps, { maneuver: 'arrive', alongM: path.lengthM, secondsLeft: 0, short: endsShort }];
 }

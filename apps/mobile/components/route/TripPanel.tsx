@@ -1,0 +1,83 @@
+import { progressOf, roundedM } from '@city-guide/core/guidance';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useGuiding } from '@/hooks/useGuiding';
+import { useNow } from '@/hooks/useNow';
+import { useColors } from '@/hooks/useTheme';
+import type { Trip } from '@/stores/savedTrip';
+import { endTrip, useTrip } from '@/stores/tripStore';
+import { ArrivalPanel } from './ArrivalPanel';
+import { StepList } from './StepList';
+import { nextLegs } from './tripMap';
+
+export function TripPanel({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [showSteps, setShowSteps] = useState(false);
+  const ending = useTrip(({ guidance }) => guidance?.ending);
+  const nextStep = useTrip(({ guidance }) => guidance?.nextStep);
+  useGuiding();
+
+  if (ending) return <ArrivalPanel trip={trip} ending={ending} />;
+  return (
+    <View style={styles.bar}>
+      <WhatIsLeft trip={trip} />
+      <IconButton
+        icon="list"
+        label={t('route.steps')}
+        onPress={() => setShowSteps(true)}
+        style={{ backgroundColor: colors.subtle }}
+      />
+      <Button small kind="secondary" label={t('guidance.end')} onPress={endTrip} />
+      {showSteps && (
+        <StepList legs={nextLegs(trip.legs)} firstStep={nextStep} onClose={() => setShowSteps(false)} />
+      )}
+    </View>
+  );
+}
+
+function WhatIsLeft({ trip: { legs, stopsBefore, goal } }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow(60_000);
+  const minutes = useTrip(({ guidance }) =>
+    guidance ? Math.ceil(progressOf(guidance).secondsLeft / 60) : 0,
+  );
+  const metres = useTrip(({ guidance }) => (guidance ? roundedM(progressOf(guidance).leftM) : 0));
+  const { name } = legs[0];
+  return (
+    <View style={styles.left}>
+      <Text bold size="display" color="accentText" maxFontSizeMultiplier={1.4}>
+        {format.duration(60 * minutes)}
+      </Text>
+      <Text maxFontSizeMultiplier={1.4}>
+        {t('guidance.left', {
+          distance: format.distance(metres),
+          time: format.when(now + 60_000 * minutes, 'time'),
+        })}
+      </Text>
+      <Text size="small" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {goal.myRouteId
+          ? t('guidance.stopCount', { number: stopsBefore + 1, total: stopsBefore + legs.length, name })
+          : name}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  left: { flex: 1 },
+});
