@@ -20,7 +20,7 @@ export function ParkAndWalkOffer({
 }: NonNullable<RoutePlan['parking']>): ReactElement {
   const { t } = useTranslation();
   const { local, duration, distance } = useFormat();
-  const figures = (route: Route): object => ({
+  const figures = (route: Route): Record<'duration' | 'distance', string> => ({
     duration: duration(route.durationSec),
     distance: distance(route.distanceM),
   });
@@ -29,7 +29,7 @@ export function ParkAndWalkOffer({
       icon: 'car',
       text: t('route.parking.drive', { ...figures(drive), name: local(carPark.name, carPark.nameEn) }),
     },
-    { icon: 'walk', text: t('route.parking.walk', { ...figures(walk) }) },
+    { icon: 'walk', text: t('route.parking.walk', figures(walk)) },
   ] as const;
   return (
     <View style={styles.offer}>

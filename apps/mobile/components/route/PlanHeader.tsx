@@ -25,7 +25,7 @@ export function PlanHeader({
   const { local } = useFormat();
   const city = useCity();
   const simulated = useLocation((location) => location.simulated);
-  const startName = city && local(city.start.name.ja, city.start.name.en);
+  const startName = local(city?.start.name.ja ?? '', city?.start.name.en);
   const elsewhere = origin.status === 'cityStart' ? startName : target.tour?.previous?.name;
   const here = simulated ? t('route.fromSimulated', { name: startName }) : t('route.fromHere');
   return (
