@@ -1,5 +1,6 @@
-import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
+import { type RefObject, useEffect, useState } from 'react';
 import type { MapCamera, MapInsets } from '@/components/map/types';
+import { useLatest } from '@/components/map/useLatest';
 import { useLocation } from '@/stores/locationStore';
 import type { Leg } from '@/stores/savedTrip';
 import { SIMULATED_SECOND_MS } from '@/stores/tripSimulation';
@@ -38,10 +39,12 @@ export function useRouteCamera(
   const [choice, setChoice] = useState<{ scene: string; aim: CameraAim } | null>(null);
   if (choice && choice.scene !== scene) setChoice(null);
   const aim = choice?.aim ?? (guiding ? 'user' : 'whole');
-  const frame = useEffectEvent(() => camera.current?.fit(extentOf(legs)));
+  const latestLegs = useLatest(legs);
   const route = legs[0]?.route;
 
-  useEffect(() => void (aim === 'whole' && frame()), [aim, scene, route, top, bottom]);
+  useEffect(() => {
+    if (aim === 'whole') camera.current?.fit(extentOf(latestLegs.current));
+  }, [aim, camera, latestLegs, scene, route, top, bottom]);
   useEffect(
     () => (aim === 'user' ? followUser(camera.current, guiding) : undefined),
     [aim, camera, guiding, top, bottom],

@@ -1,0 +1,250 @@
+import { distanceM, type LatLng, toPosition } from '@city-guide/core/geo';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { speak } from 'expo-speech';
+import * as stage from '@/components/route/RouteStage';
+import { launchApp, moveTo, restartApp, setOnline, tap, wait } from './app';
+import { device } from './device';
+import { aSpot, away, CITY } from './fixtures';
+import { mapCamera, mapLines, panMap, userMarker } from './map';
+import { server } from './standIn/server';
+
+type Corner = [north: number, east: number];
+
+const CASTLE = aSpot('Castle', away(200, 150));
+const TO_CASTLE = 'directions?spotId=Castle';
+
+const spoken = () => jest.mocked(speak).mock.calls.map(([words]) => words);
+const banner = () => within(screen.getByTestId('turn-banner'));
+const walkRequests = () => server.callsTo('GET /route').filter(({ params }) => params.mode === 'walk');
+const lineStart = async () => (await mapLines())[0]!.coordinates[0];
+
+/** North along one street, then right onto another. */
+function routeVia(from: LatLng, to: LatLng) {
+  const corner = { lat: to.lat, lng: from.lng };
+  const [first, second] = [distanceM(from, corner), distanceM(corner, to)].map(Math.round) as [
+    number,
+    number,
+  ];
+  const step = (maneuver: string, index: number, metres: number, names = {}) => ({
+    maneuver,
+    index,
+    distanceM: metres,
+    durationSec: metres / 1.25,
+    ...names,
+  });
+  return {
+    distanceM: first + second,
+    durationSec: Math.round((first + second) / 1.25),
+    geometry: { type: 'LineString', coordinates: [from, corner, to].map(toPosition) },
+    steps: [
+      step('depart', 0, first, { street: '駅前通り' }),
+      step('right', 1, second, { street: '城下通り', streetEn: 'Castle Street' }),
+      step('arrive', 2, 0),
+    ],
+  };
+}
+
+function routeByStreets(endOf = (to: LatLng) => to) {
+  const pointOf = (text: string) => ({ lat: Number(text.split(',')[0]), lng: Number(text.split(',')[1]) });
+  server.on('GET /route', ({ params }) => routeVia(pointOf(params.from!), endOf(pointOf(params.to!))));
+}
+
+/** Goes in a straight line at a jog, with a fix each second. */
+async function go([north, east]: Corner, [toNorth, toEast]: Corner, speedMps = 2.5) {
+  const seconds = Math.round(Math.hypot(toNorth - north, toEast - east) / speedMps);
+  const headingDeg = ((Math.atan2(toEast - east, toNorth - north) * 180) / Math.PI + 360) % 360;
+  for (let second = 1; second <= seconds; second++) {
+    const share = second / seconds;
+    await wait(950);
+    await moveTo({
+      ...away(north + share * (toNorth - north), east + share * (toEast - east)),
+      speedMps,
+      headingDeg,
+    });
+  }
+}
+
+async function setOff(start = 'Start') {
+  await launchApp(TO_CASTLE);
+  await mapCamera();
+  await tap(start);
+}
+
+beforeEach(() => {
+  server.publish({ spots: [CASTLE] });
+  routeByStreets();
+});
+
+test('a trip shows, says and taps out each turn once, and its arrival leads back to the spot', async () => {
+  await setOff();
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  for (const text of ['200 m', 'Turn right', 'Castle Street'])
+    expect(banner().getByText(text)).toBeOnTheScreen();
+  expect(screen.getByText('5 min')).toBeOnTheScreen();
+  expect(screen.getByText('350 m · arrive 12:05')).toBeOnTheScreen();
+
+  jest.mocked(impactAsync).mockClear();
+  await go([0, 0], [200, 0]);
+  expect(impactAsync).toHaveBeenCalledTimes(2);
+  await go([200, 0], [200, 50]);
+  expect((await mapLines()).map(({ kind }) => kind)).toEqual(['walk', 'covered']);
+  expect((await userMarker())?.heading).toBeCloseTo(90);
+  expect((await mapCamera()).bearing).toBeCloseTo(90);
+  await tap('Steps');
+  expect(within(screen.getByTestId('picker')).queryByText('Turn right')).toBeNull();
+  await tap('Close');
+
+  await go([200, 50], [200, 150]);
+  expect(spoken()).toEqual([
+    'Head north.',
+    'Continue for 200 meters.',
+    'In 100 meters, turn right onto Castle Street.',
+    'Turn right onto Castle Street.',
+    'In 100 meters, arrive at your destination.',
+    'You have arrived at Castle.',
+  ]);
+  await tap('Back to spot details');
+  expect(screen.getByRole('button', { name: 'Route' })).toBeOnTheScreen();
+  expect(deactivateKeepAwake).toHaveBeenCalled();
+  await restartApp();
+  expect(screen.queryByTestId('turn-banner')).toBeNull();
+});
+
+test('it speaks Japanese, and stays muted after a restart', async () => {
+  device.language = 'ja';
+  await setOff('案内開始');
+  await go([0, 0], [110, 0], 5);
+  expect(spoken()[0]).toBe('駅前通りを北へ進みます。');
+  expect(spoken().at(-1)).toMatch(/^\d+メートル先、右に曲がります。城下通りに入ります。$/);
+  await tap('音声をオフにする');
+  jest.mocked(speak).mockClear();
+  await restartApp();
+  await go([110, 0], [200, 0], 5);
+  expect(screen.getByRole('button', { name: '音声をオンにする' })).toBeOnTheScreen();
+  expect(spoken()).toEqual([]);
+});
+
+test('the camera lets go when the user pans and resumes on Recenter, and no fix redraws the screen', async () => {
+  await setOff();
+  await panMap(away(500));
+  const redraws = jest.spyOn(stage, 'RouteStage');
+  await go([0, 0], [20, 0]);
+  expect(redraws).not.toHaveBeenCalled();
+  redraws.mockRestore();
+  expect(distanceM((await mapCamera()).center, away(500))).toBeLessThan(1);
+  await tap('Recenter');
+  await go([20, 0], [30, 0]);
+  expect(distanceM((await mapCamera()).center, away(30))).toBeLessThan(3);
+});
+
+test('a wrong turn is rerouted past the cache, backing off and keeping the old route meanwhile', async () => {
+  await setOff();
+  const oldStart = await lineStart();
+  await go([0, 0], [30, 0]);
+  server.fail('GET /route', 503);
+  await go([30, 0], [30, -25]);
+  expect(spoken().at(-1)).toBe('You have left the route.');
+  expect(screen.getByText(/No new route yet/)).toBeOnTheScreen();
+  expect(await lineStart()).toEqual(oldStart);
+
+  await wait(61_000);
+  // The plan, then tries after 0, 2, 6, 14, 30 and 60 seconds.
+  expect(walkRequests()).toHaveLength(7);
+  server.recover('GET /route');
+  await setOnline(false);
+  await setOnline(true);
+  expect(await lineStart()).not.toEqual(oldStart);
+  expect(banner().getByText('Turn right')).toBeOnTheScreen();
+});
+
+test('a route that comes after the traveller is back on the old one is dropped', async () => {
+  await setOff();
+  const oldStart = await lineStart();
+  await go([0, 0], [30, 0]);
+  server.delay('GET /route', 9000);
+  await go([30, 0], [30, -25]);
+  expect(banner().getByText('Finding a new route…')).toBeOnTheScreen();
+  await go([30, -25], [55, 0], 6);
+  await wait(9000);
+  expect(spoken()).toContainEqual(expect.stringContaining('You are back on the route.'));
+  expect(await lineStart()).toEqual(oldStart);
+});
+
+test('after a restart with no network the trip goes on, and a poor or lost signal shows', async () => {
+  await setOff();
+  await go([0, 0], [120, 0]);
+  jest.mocked(speak).mockClear();
+  device.online = false;
+  await restartApp();
+  expect(banner().getByText('80 m')).toBeOnTheScreen();
+  expect(spoken()).toEqual([]);
+
+  await moveTo({ ...away(120), accuracyM: 200 });
+  expect(screen.getByText('Your location is imprecise')).toBeOnTheScreen();
+  await wait(10_000);
+  expect(screen.getByText(/Location signal lost/)).toBeOnTheScreen();
+  expect((await userMarker())?.stale).toBe(true);
+  await go([120, 0], [130, 0]);
+  expect((await userMarker())?.stale).toBe(false);
+});
+
+test('where the road ends short of the pin, it says what remains', async () => {
+  server.publish({ spots: [{ ...CASTLE, ...away(260, 50) }] });
+  routeByStreets(() => away(60, 50));
+  await setOff();
+  await go([0, 0], [60, 0], 5);
+  await go([60, 0], [60, 50], 5);
+  expect(screen.getByText('End of route')).toBeOnTheScreen();
+  expect(screen.getByText('Castle is 200 m to the north')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Back to spot details' })).toBeOnTheScreen();
+});
+
+test('park and walk shows both legs and the rule, and carries on by foot with no network', async () => {
+  const carParks = [
+    aSpot('Near', { category: 'parking', ...away(200, 170) }),
+    aSpot('Handy', { category: 'parking', ...away(200, 20) }),
+  ];
+  server.publish({
+    spots: [{ ...CASTLE, issuesFreeParking: true }, ...carParks],
+    parkingProgram: { freeMinutes: 45, rule: '規則', ruleEn: 'Shop here and park free for 45 minutes.' },
+  });
+  server.on('GET /route/parking', () => ({ index: 1 }));
+  await launchApp(`${TO_CASTLE}&mode=car`);
+  await wait();
+  expect(screen.getByText('Drive 3 min (220 m) to Handy')).toBeOnTheScreen();
+  expect(screen.getByText('Walk 2 min (130 m) to the shop')).toBeOnTheScreen();
+  expect(screen.getByText(/park free for 45 minutes/)).toBeOnTheScreen();
+  expect((await mapLines()).map(({ kind }) => kind)).toEqual(['car', 'walk']);
+  const choose = async (chosen: boolean) => {
+    fireEvent(screen.getByRole('switch', { name: 'Park and walk' }), 'valueChange', chosen);
+    await wait();
+  };
+  await choose(false);
+  expect((await mapLines()).map(({ kind }) => kind)).toEqual(['car']);
+  await choose(true);
+
+  await tap('Start');
+  await setOnline(false);
+  await go([0, 0], [200, 0], 8);
+  expect(screen.getByRole('button', { name: 'Continue on foot' })).toBeOnTheScreen();
+  await go([200, 0], [200, 150]);
+  expect(spoken().filter((words) => words.includes('arrived'))).toEqual([
+    'You have arrived at Handy.',
+    'You have arrived at Castle.',
+  ]);
+});
+
+test('in the sample city, a simulated trip takes a wrong turn, is rerouted and arrives', async () => {
+  server.publish({ city: { ...CITY, sample: true } });
+  device.position = { lat: 36, lng: 139 };
+  await launchApp(TO_CASTLE);
+  await tap('Plan from Test Station');
+  await tap('Simulate trip');
+  await wait(5000);
+  await tap('Take a wrong turn');
+  await wait(150_000);
+  expect(spoken()).toContain('You have left the route.');
+  expect(screen.getByText('You have arrived')).toBeOnTheScreen();
+});
