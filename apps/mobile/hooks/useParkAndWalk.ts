@@ -1,4 +1,5 @@
 import { distanceM, type LatLng } from '@city-guide/core/geo';
+import { issuesTickets } from '@city-guide/core/spots';
 import type { Route, Spot } from '@city-guide/core/wire';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { fetchBestCarPark } from '@/api/routes';
@@ -28,8 +29,7 @@ async function bestCarPark(spots: Spot[], from: LatLng, to: LatLng, stepFree: bo
 export function useParkAndWalk(from: LatLng | null, shop: Spot | undefined): ParkAndWalk | null {
   const spots = useContentList('spots');
   const stepFree = useRoutePreferences((preferences) => preferences.stepFree);
-  const to =
-    from && shop && (shop.issuesFreeParking || shop.category === 'issuing_shop') ? accessPoint(shop) : null;
+  const to = from && shop && issuesTickets(shop) ? accessPoint(shop) : null;
   const { data: carPark } = useQuery({
     queryKey: ['route', 'parking', from, to, stepFree],
     queryFn: () => bestCarPark(spots, from!, to!, stepFree),

@@ -22,7 +22,10 @@ export async function launchApp(path?: string) {
 /** Ends the process and starts it again: only what is on the device remains. */
 export async function restartApp(path?: string) {
   screen.unmount();
+  // Clearing the timers also winds the clock back.
+  const time = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(time);
   resetStores();
   await launchApp(path);
 }

@@ -16,7 +16,8 @@ export const location = {
   getLastKnownPositionAsync: async () => null,
   watchPositionAsync: async (_options: unknown, listener: (position: unknown) => void) => {
     if (device.position) listener(toLocationObject(device.position));
-    return listen(listeners.position, listener);
+    // Each watch is its own subscription, even with the same listener.
+    return listen(listeners.position, (position) => listener(position));
   },
 };
 
