@@ -17,9 +17,9 @@ import { createMailer } from './mailer';
 import { createProvider } from './oidc';
 import { prepareResetMail, resetPassword } from './passwordReset';
 import { verifyPassword } from './passwords';
-import { endSession, startSession } from './sessions';
+import { endSession, startPasswordSession, startSession } from './sessions';
 import { sweepExpired } from './sweep';
-import { createAccount, findByEmail, findOrCreateProviderAccount, toUser } from './users';
+import { createAccount, findByEmail, findOrCreateProviderAccount } from './users';
 
 /** For one network address, which a carrier may share among a whole crowd. Each e-mail address has its own limit. */
 const config = { rateLimit: { max: 300, timeWindow: '1 minute' } };
@@ -44,10 +44,12 @@ const passwordRoutes: Routes = (api, services) => {
     async ({ body: { email, password } }) => {
       await countAttempt(services, 'signIn', email);
       const account = await findByEmail(db, email);
-      if (!(await verifyPassword(account?.password_hash, password)) || !account)
+      const matches = await verifyPassword(account?.password_hash, password);
+      const session = matches && account && (await startPasswordSession(db, account));
+      if (!session)
         throw new ApiError(401, 'wrong_credentials', 'The e-mail address or the password is wrong.');
       await forgetAttempts(services, 'signIn', email);
-      return startSession(db, toUser(account));
+      return session;
     },
   );
 

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Role, Session, User } from '@city-guide/core/wire';
-import type { Database } from '../db/schema';
+import type { Database, Tables } from '../db/schema';
 import { toUser } from './users';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -23,6 +23,21 @@ export async function startSession(db: Database, user: User): Promise<Session> {
     })
     .execute();
   return { token, user };
+}
+
+/** Undefined if the password was changed while it was being checked: that change must end every old session. */
+export function startPasswordSession(db: Database, checked: Tables['users']): Promise<Session | undefined> {
+  return db.transaction().execute(async (trx) => {
+    // An update, so that it waits for a change that is under way.
+    const account = await trx
+      .updateTable('users')
+      .set({ password_hash: checked.password_hash })
+      .where('id', '=', checked.id)
+      .where('password_hash', '=', checked.password_hash)
+      .returningAll()
+      .executeTakeFirst();
+    return account && startSession(trx, toUser(account));
+  });
 }
 
 export async function findSessionUser(db: Database, token: string): Promise<User | undefined> {

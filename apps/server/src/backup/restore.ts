@@ -10,7 +10,7 @@ import { readMeta } from '../db/meta';
 import { migrate, refuseNewerFormat } from '../db/migrate';
 import { copySqliteFile } from '../db/sqliteHandle';
 import { inBatches, isPostgres } from '../db/transactions';
-import { CommandError } from '../errors';
+import { CommandError, reasonOf } from '../errors';
 import { backUp } from './backUp';
 import { copyTables, TABLES } from './copyTables';
 import { withScratchDir } from './scratch';
@@ -36,7 +36,7 @@ async function openBackup(file: string, copyPath: string, city: City): Promise<D
     await backup.destroy();
     if (error instanceof CommandError) throw error;
     throw new CommandError(
-      `${file} is not a whole city-guide backup (${(error as Error).message}). Nothing was changed.`,
+      `${file} is not a whole city-guide backup (${reasonOf(error)}). Nothing was changed.`,
     );
   }
 }

@@ -1,6 +1,5 @@
 import { resolve } from 'node:path';
 import { Command } from 'commander';
-import { backUp } from '../backup/backUp';
 import { type CityOptions, withCityOptions } from './cityOptions';
 import { runDatabaseTask } from './databaseTask';
 
@@ -8,6 +7,7 @@ export const backupCommand = withCityOptions(new Command('backup'))
   .description("write a city's database, photos included, to one file; the server may keep running")
   .argument('<file>', 'the file to create')
   .action(async (file: string, options: CityOptions) => {
+    const { backUp } = await import('../backup/backUp');
     await runDatabaseTask('backup', options, (database) => backUp(database, resolve(file)));
     console.log(`Backed up to ${resolve(file)}`);
   });

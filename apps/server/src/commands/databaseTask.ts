@@ -1,6 +1,6 @@
 import { readCityFolder } from '../city/cityFolder';
 import type { DatabaseOptions } from '../db/database';
-import { CommandError } from '../errors';
+import { CommandError, reasonOf } from '../errors';
 import { type CityOptions, toServiceOptions } from './cityOptions';
 
 /** Runs a task on a city's database without seeding it. Any failure, such as a full disk, becomes one line. */
@@ -16,7 +16,7 @@ export async function runDatabaseTask<T>(
   } catch (error) {
     if (error instanceof CommandError) throw error;
     throw new CommandError(
-      `The ${name} failed (${(error as Error).message}), and nothing was changed. Mend that and run it again.`,
+      `The ${name} failed (${reasonOf(error)}), and nothing was changed. Mend that and run it again.`,
     );
   }
 }

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import type { City } from '@city-guide/core/wire';
 import { Kysely } from 'kysely';
-import { CommandError } from '../errors';
+import { CommandError, reasonOf } from '../errors';
 import { claimMeta, readMeta, writeMeta } from './meta';
 import { migrate } from './migrate';
 import { postgresDialect } from './postgres';
@@ -50,11 +50,12 @@ export async function openDatabase({ dataDir, url, city }: DatabaseOptions): Pro
   } catch (error) {
     await db.destroy();
     if (error instanceof CommandError) throw error;
-    const { message, code } = error as NodeJS.ErrnoException;
+    // A host name with several addresses fails with a code and no message.
+    const reason = reasonOf(error) || (error as NodeJS.ErrnoException).code;
     throw new CommandError(
       url
-        ? `Cannot open the PostgreSQL database (${message || code}). Check DATABASE_URL, and that the database is running.`
-        : `Cannot open ${sqlitePath(dataDir)} (${message}). Check that it is writable; if it is damaged, move it away and restore a backup.`,
+        ? `Cannot open the PostgreSQL database (${reason}). Check DATABASE_URL, and that the database is running.`
+        : `Cannot open ${sqlitePath(dataDir)} (${reason}). Check that it is writable; if it is damaged, move it away and restore a backup.`,
     );
   }
 }

@@ -2,9 +2,9 @@ import { sessionSchema } from '@city-guide/core/wire';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { ATTEMPT_LIMITS } from '../../src/accounts/attempts';
 import { requireEditor } from '../../src/accounts/guards';
-import { SESSION_MS, startSession } from '../../src/accounts/sessions';
+import { SESSION_MS, startPasswordSession, startSession } from '../../src/accounts/sessions';
 import { sweepExpired } from '../../src/accounts/sweep';
-import { createAccount } from '../../src/accounts/users';
+import { createAccount, findByEmail } from '../../src/accounts/users';
 import { clientOf, newEmail, PASSWORD, signUp } from './client';
 import { type DataServer, startDataServer } from './dataServer';
 import { group, times, use } from './records';
@@ -56,6 +56,13 @@ test('passwords are kept as argon2id, and tokens only as hashes', async () => {
   expect(row.password_hash).toMatch(/^\$argon2id\$/);
   expect(JSON.stringify(row)).not.toContain(token);
   expect(await statusOf(row.token_hash)).toBe(401);
+});
+
+test('a sign-in gets no session if the password changed while it was being checked', async () => {
+  const { email } = await signUp(server.url);
+  const checked = (await findByEmail(server.db, email))!;
+  await server.db.updateTable('users').set({ password_hash: 'new' }).where('email', '=', email).execute();
+  expect(await startPasswordSession(server.db, checked)).toBeUndefined();
 });
 
 test('signing out ends that session only', async () => {
