@@ -38,6 +38,16 @@ function withAccent(
       RaSimpleFormIterator: {
         styleOverrides: { root: { '& .RaSimpleFormIterator-action': { visibility: 'visible' } } },
       },
+      // react-admin labels a row's checkbox on its wrapper, where screen readers do not look.
+      MuiCheckbox: {
+        defaultProps: {
+          slotProps: {
+            root: { 'aria-label': undefined },
+            input: ({ 'aria-label': label }: { 'aria-label'?: string }) =>
+              label ? { 'aria-label': label } : {},
+          },
+        },
+      },
       MuiCard: { defaultProps: { variant: 'outlined' } },
       MuiAppBar: { defaultProps: { elevation: 0 } },
       RaMenuItemLink: {

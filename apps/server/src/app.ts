@@ -1,5 +1,4 @@
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import { accountRoutes } from './accounts/routes';
 import { adminRoutes } from './admin/routes';
 import { basemapRoutes } from './basemap/routes';
@@ -29,7 +28,8 @@ const ALL_ROUTES = [
 export async function buildApp(services: Services, routes: Routes[] = ALL_ROUTES): Promise<Api> {
   const api = await createApi(services);
   serveHealth(api);
-  api.healthChecks.set('database', () => sql`select 1`.execute(services.db));
+  // Raw SQL counts as a write, and would wait for an import to end.
+  api.healthChecks.set('database', () => services.db.selectNoFrom((eb) => eb.lit(1).as('one')).execute());
   for (const register of routes)
     await api.register(async (scope) => register(scope.withTypeProvider<ZodTypeProvider>(), services));
   return api;

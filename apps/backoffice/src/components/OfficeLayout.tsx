@@ -10,13 +10,17 @@ import {
   Menu,
   TitlePortal,
   ToggleThemeButton,
+  useResourceDefinitions,
   useTranslate,
 } from 'react-admin';
+import { useLocation } from 'react-router-dom';
 import { useCity, useLanguage } from '../hooks/useCity';
 
 function OfficeBar(): ReactElement {
   const [city, language, translate] = [useCity(), useLanguage(), useTranslate()];
   const name = city ? inLanguage(language, city.name.ja, city.name.en) : '';
+  // Changing the language starts the page afresh, so it is offered only where nothing is being typed.
+  const isList = useLocation().pathname.slice(1) in useResourceDefinitions();
   useEffect(() => {
     document.documentElement.lang = language;
     document.title = `${name} ${translate('app.title')}`;
@@ -26,7 +30,7 @@ function OfficeBar(): ReactElement {
     <AppBar
       toolbar={
         <>
-          <LocalesMenuButton />
+          {isList && <LocalesMenuButton />}
           <ToggleThemeButton />
         </>
       }

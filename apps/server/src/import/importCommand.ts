@@ -14,6 +14,8 @@ export interface ImportOptions extends CityOptions {
   keepMissing?: boolean;
 }
 
+const SPOTS_PER_WRITE = 200;
+
 const oneLine = (text: string): string => text.replace(/\p{Cc}+/gu, ' ');
 
 function describe(report: ImportReport, { dryRun, keepMissing }: ImportOptions): string[] {
@@ -41,7 +43,14 @@ function print(plan: ImportPlan, options: ImportOptions): void {
   const others = Object.entries({ warnings: rows(warnings), left, notes }).filter(
     ([, list]) => list.length > 0,
   );
-  console.log(JSON.stringify({ spots, skipped: rows(skipped), ...Object.fromEntries(others) }));
+  const rest = JSON.stringify({ skipped: rows(skipped), ...Object.fromEntries(others) }).slice(1);
+  // In parts, since one string of all the spots could take more memory than the import did.
+  process.stdout.write('{"spots":[');
+  for (let start = 0; start < spots.length; start += SPOTS_PER_WRITE) {
+    const part = JSON.stringify(spots.slice(start, start + SPOTS_PER_WRITE)).slice(1, -1);
+    process.stdout.write(start > 0 ? `,${part}` : part);
+  }
+  console.log(`],${rest}`);
 }
 
 export async function runImport(fileName: string, options: ImportOptions): Promise<void> {
