@@ -13,6 +13,7 @@ import {
   publishSwitch,
   save,
   setUpEditor,
+  startNew,
   submitCredentials,
 } from './support/office';
 import { button, expect, expectAccessible, shown } from './support/test';
@@ -60,9 +61,7 @@ test('the set-up link works once, and only editors can sign in', async () => {
 });
 
 test("an event gets a position from the map, a photo, and times on the city's clock", async () => {
-  await openMenu(page, 'Events');
-  await expect(page).toHaveURL(/events/);
-  await page.getByRole('link', { name: 'Create' }).click();
+  await startNew(page, 'Events');
   await field(page, 'Name').fill('朝市');
   await field(page, 'Starts').fill('2090-04-25T09:00');
   await button(page, 'Save').click();
@@ -104,9 +103,7 @@ test("saving over someone else's edit is refused, and keeps what was typed", asy
 });
 
 test('a notice is previewed as the app formats it, and can be scheduled', async () => {
-  await openMenu(page, 'Notices');
-  await expect(page).toHaveURL(/notices/);
-  await page.getByRole('link', { name: 'Create' }).click();
+  await startNew(page, 'Notices');
   await field(page, 'Title').fill('花火');
   await field(page, 'Text').fill('**「花火」**です <img src=x>');
   const preview = page.getByRole('group', { name: 'Preview: Text', exact: true });
@@ -120,9 +117,7 @@ test('a notice is previewed as the app formats it, and can be scheduled', async 
 });
 
 test('a guide with a stop, a trial programme and the parking programme reach the app', async () => {
-  await openMenu(page, 'Transport guides');
-  await expect(page).toHaveURL(/transportGuides/);
-  await page.getByRole('link', { name: 'Create' }).click();
+  await startNew(page, 'Transport guides');
   await choose(page, 'Service', 'Loop bus');
   await field(page, 'Title').fill('循環バス');
   await button(page, 'Add').click();
@@ -132,9 +127,7 @@ test('a guide with a stop, a trial programme and the parking programme reach the
   await publishSwitch(page).check();
   await save(page);
 
-  await openMenu(page, 'Trial programmes');
-  await expect(page).toHaveURL(/trialPrograms/);
-  await page.getByRole('link', { name: 'Create' }).click();
+  await startNew(page, 'Trial programmes');
   await field(page, 'Title').fill('川辺');
   await field(page, 'First day').fill('2090-04-01');
   await field(page, 'Last day').fill('2090-05-01');

@@ -14,6 +14,12 @@ export const field = (page: Page, label: string) => page.getByLabel(new RegExp(`
 
 export const openMenu = (page: Page, name: string) => page.getByRole('menuitem', { name }).click();
 
+export async function startNew(page: Page, list: string) {
+  await openMenu(page, list);
+  await expect(page.locator('#react-admin-title')).toContainText(list);
+  await page.getByRole('link', { name: 'Create' }).click();
+}
+
 export async function choose(page: Page, label: string, option: string) {
   await page.getByRole('combobox', { name: new RegExp(`^${label}`) }).click();
   await page.getByRole('option', { name: option, exact: true }).click();

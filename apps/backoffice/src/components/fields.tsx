@@ -1,5 +1,8 @@
+import { hasExpired } from '@city-guide/core/coupons';
 import { formatInCity } from '@city-guide/core/format';
+import { isVisible } from '@city-guide/core/spots';
 import { inLanguage } from '@city-guide/core/text';
+import type { Notice, Spot } from '@city-guide/core/wire';
 import { Chip } from '@mui/material';
 import type { MouseEvent, ReactElement, ReactNode } from 'react';
 import {
@@ -12,22 +15,21 @@ import {
 } from 'react-admin';
 import { useCity, useLanguage } from '../hooks/useCity';
 
-function statusOf({
-  published,
-  publishAt,
-  expireAt,
-}: RaRecord): 'draft' | 'scheduled' | 'ended' | 'published' {
-  if (!published) return 'draft';
-  if (Date.parse(publishAt) > Date.now()) return 'scheduled';
-  return Date.parse(expireAt) < Date.now() ? 'ended' : 'published';
+function statusOf(record: RaRecord, utcOffset: string): keyof typeof COLORS {
+  const now = Date.now();
+  if (!record.published) return 'draft';
+  if (Date.parse(record.publishAt) > now) return 'scheduled';
+  const isUp =
+    'publishAt' in record ? !hasExpired(record as Notice, now) : isVisible(record as Spot, now, utcOffset);
+  return isUp ? 'published' : 'ended';
 }
 
 const COLORS = { draft: 'default', scheduled: 'info', ended: 'default', published: 'success' } as const;
 
 export function StatusChip(): ReactNode {
-  const [record, translate] = [useRecordContext(), useTranslate()];
-  if (!record) return null;
-  const status = statusOf(record);
+  const [record, translate, city] = [useRecordContext(), useTranslate(), useCity()];
+  if (!record || !city) return null;
+  const status = statusOf(record, city.utcOffset);
   return (
     <Chip
       size="small"

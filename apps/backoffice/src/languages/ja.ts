@@ -107,7 +107,7 @@ export const ja: typeof en = {
     townwalk: 'まち歩き',
     shelter: '避難場所',
     parking: '提携駐車場',
-    issuing_shop: '駐車券の発行店',
+    issuing_shop: '駐車券発行店',
     trial_zone: '社会実験エリア',
   },
   noticeTypes: { news: 'お知らせ', coupon: 'クーポン' },

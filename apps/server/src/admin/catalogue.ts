@@ -1,3 +1,4 @@
+import { foldText } from '@city-guide/core/spots';
 import type { ContentKind, Notice, Spot, TransportGuide, TrialProgram } from '@city-guide/core/wire';
 import * as z from 'zod';
 import { readPosition } from '../content/read';
@@ -24,21 +25,14 @@ interface Card extends Record<SortField, string | number> {
 
 type AnyItem = Partial<Spot & Notice & TransportGuide & TrialProgram>;
 
-const KATAKANA_OFFSET = 0x60;
-
-/** Width, case and the two kana do not tell words apart. */
-const fold = (text: string): string =>
-  text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
-
 function toCard(id: string, item: AnyItem, draft: number, revision: number): Card {
   const { name, nameKana, nameEn, aliases = [], address, phone, title, titleEn, couponCode } = item;
   return {
     id,
-    text: fold([name, nameKana, nameEn, ...aliases, address, phone, title, titleEn, couponCode].join('\n')),
-    name: fold(nameKana || name || title || ''),
+    text: foldText(
+      [name, nameKana, nameEn, ...aliases, address, phone, title, titleEn, couponCode].join('\n'),
+    ),
+    name: foldText(nameKana || name || title || ''),
     category: item.category ?? item.type ?? item.mode ?? '',
     published: 1 - draft,
     updatedAt: item.updatedAt ? Date.parse(item.updatedAt) : revision,
@@ -64,7 +58,7 @@ export class Catalogue {
   async search({ q, category, published, sort, order }: Search): Promise<string[]> {
     const refresh = (): Promise<void> => this.#refresh();
     await (this.#refreshed = this.#refreshed.then(refresh, refresh));
-    const words = fold(q).split(/\s+/).filter(Boolean);
+    const words = foldText(q).split(/\s+/).filter(Boolean);
     const ids = this.#sortedBy(sort)
       .filter(
         (card) =>

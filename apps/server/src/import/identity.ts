@@ -5,7 +5,7 @@ export type Place = Pick<Spot, 'name' | 'lat' | 'lng' | 'eventStart'> & { addres
 
 const digest = (text: string): string => createHash('sha256').update(text).digest('hex').slice(0, 16);
 
-export const foldText = (text: string): string => text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+export const foldName = (text: string): string => text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 
 /** To about a metre, so that a spreadsheet's rounding does not move it. */
 export const positionKey = ({ lat, lng }: Place): string =>
@@ -15,7 +15,7 @@ export const startKey = ({ eventStart }: Place): string => (eventStart ? String(
 
 /** The same for two rows that name the same thing at the same place and time. */
 export const fingerprint = (place: Place): string =>
-  digest(`${foldText(place.name)}|${positionKey(place)}|${startKey(place)}`);
+  digest(`${foldName(place.name)}|${positionKey(place)}|${startKey(place)}`);
 
 /** Makes ids for new spots. The same row gets the same id in any database where that id is free. */
 export function idMaker(taken: Set<string>): (category: string, print: string) => string {

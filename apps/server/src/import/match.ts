@@ -1,6 +1,6 @@
 import { distanceM } from '@city-guide/core/geo';
 import type { Category } from '@city-guide/core/wire';
-import { fingerprint, foldText, type Place, positionKey, startKey } from './identity';
+import { fingerprint, foldName, type Place, positionKey, startKey } from './identity';
 import { isInCategory, type KnownSpot } from './origin';
 import type { FileRows, SpotRow } from './readRows';
 
@@ -11,10 +11,10 @@ const MOST_NAMESAKES = 200;
 
 type Clue = (place: Place, key: string) => string;
 
-const nameAlone: Clue = (place) => foldText(place.name);
-const named: Clue = (place) => `${foldText(place.name)}|${startKey(place)}`;
+const nameAlone: Clue = (place) => foldName(place.name);
+const named: Clue = (place) => `${foldName(place.name)}|${startKey(place)}`;
 const placed: Clue = (place) => `${positionKey(place)}|${startKey(place)}`;
-const addressed: Clue = (place) => (place.address ? `${named(place, '')}|${foldText(place.address)}` : '');
+const addressed: Clue = (place) => (place.address ? `${named(place, '')}|${foldName(place.address)}` : '');
 const keyed =
   (clue: Clue): Clue =>
   (place, key) =>

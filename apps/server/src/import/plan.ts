@@ -1,7 +1,7 @@
 import { toIso } from '@city-guide/core/time';
 import type { Category, Spot } from '@city-guide/core/wire';
 import type { ContentEntry } from '../content/store';
-import { foldText, idMaker } from './identity';
+import { foldName, idMaker } from './identity';
 import { matchRows } from './match';
 import { changedFields, filledFields, mergeRow, newSpot } from './merge';
 import { type KnownSpot, type Origin, sourceOf } from './origin';
@@ -39,11 +39,11 @@ const originOf = ({ key, print, values }: SpotRow, earlier?: Origin): Origin => 
 
 /** A spot whose row was skipped is still in the file: a typing slip must not unpublish a shelter. */
 function skippedRowFinder({ skipped, columns }: FileRows): (spot: KnownSpot) => boolean {
-  const names = new Set(skipped.map(({ name }) => foldText(name)));
+  const names = new Set(skipped.map(({ name }) => foldName(name)));
   const keys = new Set(
     skipped.filter(({ name }) => !name || columns.key !== undefined).map(({ key }) => key),
   );
-  return ({ item, origin }) => names.has(foldText(item.name)) || (!!origin?.key && keys.has(origin.key));
+  return ({ item, origin }) => names.has(foldName(item.name)) || (!!origin?.key && keys.has(origin.key));
 }
 
 /** Works out what importing the rows would do to the known spots. It writes nothing. */
