@@ -56,13 +56,20 @@ export async function mapLines(page: Page) {
   );
 }
 
-/** The properties of what a layer, such as `pin-image`, `cluster`, `line` or `building`, really draws now. */
-export function drawn(page: Page, layer: string) {
-  return mapOf(page).evaluate(
+/** The properties of what a layer, such as `pin-image`, `cluster`, `line` or `building`, really draws now; a point also has `at`. */
+export async function drawn(page: Page, layer: string) {
+  const found = await mapOf(page).evaluate(
     ({ map }: MapElement, id) =>
-      map.queryRenderedFeatures({ layers: [id] }).map(({ properties }) => properties),
+      map.queryRenderedFeatures({ layers: [id] }).map(({ properties, geometry }) => ({
+        properties,
+        point: geometry.type === 'Point' && geometry.coordinates,
+      })),
     layer,
   );
+  return found.map(({ properties, point }): typeof properties => ({
+    ...properties,
+    ...(point && { at: toLatLng(point as Position) }),
+  }));
 }
 
 /** `center` is the middle of the whole map, covered or not. */

@@ -132,3 +132,10 @@ test('with no token, a notice stands in for the map', async () => {
   expect(screen.queryByTestId('city-map')).toBeNull();
   env.restore();
 });
+
+test('the credit names the first source, and the others after a tap', async () => {
+  await show({}, { ...CITY, attribution: ['© Streets', '© Shelters'] });
+  expect(screen.getByText('© Streets')).toBeOnTheScreen();
+  await tap(/© Streets/);
+  expect(screen.getByText(/© Shelters/)).toBeOnTheScreen();
+});

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { size, space } from '@/constants/theme';
 
 interface MapNoticeProps {
   top: number;
@@ -10,20 +12,28 @@ interface MapNoticeProps {
   onRetry?: () => void;
 }
 
+/** Small enough for the strip between a search bar and a sheet, and clear of the buttons on the right. */
 export function MapNotice({ top, bottom, onRetry }: MapNoticeProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollView style={{ marginTop: top, marginBottom: bottom }} contentContainerStyle={styles.content}>
-      <EmptyState
-        icon="map-outline"
-        title={t(onRetry ? 'map.failed' : 'map.noToken')}
-        hint={t('map.stillWorks')}
-        action={onRetry && { label: t('map.reload'), onPress: onRetry }}
-      />
+      <Text bold>{t(onRetry ? 'map.failed' : 'map.noToken')}</Text>
+      <Text size="small" color="textSecondary">
+        {t('map.stillWorks')}
+      </Text>
+      {onRetry && <Button small kind="tinted" icon="refresh" label={t('map.reload')} onPress={onRetry} />}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingVertical: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: size.touch + space.xxl,
+  },
 });

@@ -1,7 +1,7 @@
 import { type LatLng, type Position, toLatLng, toPosition } from '@city-guide/core/geo';
 import {
   type Hit,
-  mapText,
+  pinName,
   type PinProperties,
   pointsPerMetre,
   type UserProperties,
@@ -10,8 +10,6 @@ import type { Feature, FeatureCollection } from 'geojson';
 import { PIN_LOOKS } from './pinLooks';
 import type { MapLine, MapPin, UserMarker } from './types';
 
-const MAX_LABEL_LENGTH = 28;
-
 const collection = (features: Feature[]): FeatureCollection => ({ type: 'FeatureCollection', features });
 
 const point = (at: LatLng, properties: PinProperties | UserProperties): Feature => ({
@@ -19,11 +17,6 @@ const point = (at: LatLng, properties: PinProperties | UserProperties): Feature 
   geometry: { type: 'Point', coordinates: toPosition(at) },
   properties,
 });
-
-function shortened(label: string): string {
-  const text = mapText(label);
-  return text.length > MAX_LABEL_LENGTH ? `${[...text].slice(0, MAX_LABEL_LENGTH - 1).join('')}…` : text;
-}
 
 function faceOf({ icon, color, number }: MapPin): Pick<PinProperties, 'image' | 'glyph' | 'number'> {
   if (number !== undefined) return { number: String(number) };
@@ -39,7 +32,7 @@ export function pinShapes(pins: readonly MapPin[]): FeatureCollection {
         color: pin.color ?? PIN_LOOKS[pin.icon].color,
         rank: pin.icon === 'destination' ? -1 : rankOf(index),
         ...faceOf(pin),
-        ...(pin.label && { label: shortened(pin.label) }),
+        ...(pin.label && { label: pinName(pin.label) }),
       }),
     ),
   );

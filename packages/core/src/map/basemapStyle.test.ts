@@ -9,7 +9,6 @@ import {
   lineLayers,
   MAP_FONT,
   MAP_PALETTES,
-  mapText,
   pinLayers,
   selectionLayers,
   userLayers,
@@ -59,9 +58,4 @@ describe('basemapStyle', () => {
       '© OpenStreetMap contributors | &#60;img src=x&#62;',
     );
   });
-});
-
-it('turns a name into characters that the map has glyphs for', () => {
-  expect(mapText('ＣＡＦＥ ﾗｰﾒﾝ１丁目 🍜')).toBe('CAFE ラーメン1丁目');
-  expect(mapText('𠮷田屋')).toBe('𠮷田屋');
 });

@@ -4,5 +4,6 @@ export { CITY_SOURCE, type StyleLayer } from './layer';
 export * from './palette';
 export * from './pinLayers';
 export * from './tap';
+export * from './text';
 export * from './tileSchema';
 export * from './tripLayers';

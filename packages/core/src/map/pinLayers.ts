@@ -109,7 +109,7 @@ export function pinLayers(look: OverlayLook): StyleLayer[] {
         ...edge,
         'circle-radius': byZoom([13, 2.5], [16, 4]),
         'circle-color': ['get', 'color'],
-        'circle-stroke-width': 1,
+        'circle-stroke-width': byZoom([13, 0.4], [16, 1]),
       },
     },
     ...marks('pin', look, false),

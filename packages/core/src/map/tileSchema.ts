@@ -31,11 +31,3 @@ export const MAP_FONT = 'NotoSans';
 export function basemapUrls(root: string): { tilesUrl: string; glyphsUrl: string } {
   return { tilesUrl: `${root}/tiles/{z}/{x}/{y}.pbf`, glyphsUrl: `${root}/glyphs/{fontstack}/{range}.pbf` };
 }
-
-/** Text as a map can draw it: no glyph file has full-width letters, half-width kana or emoji. */
-export function mapText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/[\ud83c-\ud83e][\udc00-\udfff]|\u200d|\ufe0f/g, '')
-    .trim();
-}
