@@ -1,8 +1,10 @@
 import {
   type Catalogue,
+  byName,
   EMPTY_LIBRARY,
   favoritesNamed,
   isAvailable,
+  liveFavorites,
   liveRecord,
   liveRecords,
   placeOf,
@@ -32,6 +34,24 @@ export function usePlaces(favoriteIds: readonly string[] | undefined): SavedPlac
     [library, favoriteIds, catalogue],
   );
 }
+
+/** Every favorite, the newest first. */
+export function useFavoritePlaces(): SavedPlace[] {
+  const library = useLibrary();
+  const catalogue = useCatalogue();
+  return useMemo(
+    () =>
+      liveFavorites(library)
+        .reverse()
+        .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+        .map((favorite) => placeOf(library, favorite, catalogue)),
+    [library, catalogue],
+  );
+}
+
+export const useGroups = (): FavoriteGroup[] => byName(liveRecords(useLibrary(), 'groups'));
+
+export const useMyRoutes = (): MyRoute[] => byName(liveRecords(useLibrary(), 'routes'));
 
 export function useMySpots(): MySpot[] {
   const mySpots = useLibraryPart((library) => library.mySpots);

@@ -1,4 +1,5 @@
-import { type FavoriteGroup, groupSchema, type LibraryRecord } from '../wire';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { type FavoriteGroup, groupSchema, type LibraryRecord, TEXT_LIMITS } from '../wire';
 import { liveIds } from './favorites';
 import { requireRoom } from './limits';
 import { type Library, liveRecord, liveRecords, put, type Tables } from './state';
@@ -36,6 +37,19 @@ export function saveGroup(library: Library, draft: GroupDraft, now: number): Lib
     liveRecord(library, 'groups', look.id) ? 0 : 1,
   );
   return put(library, 'groups', [{ ...look, favoriteIds: liveIds(library, draft.favoriteIds) }], now);
+}
+
+/** Saves a copy under the first free name of "Day 1 (2)", "Day 1 (3)"…, shortened to fit. */
+export function duplicateGroup(library: Library, groupId: string, copyId: string, now: number): Library {
+  const group = liveRecord(library, 'groups', groupId);
+  if (!group) return library;
+  const taken = new Set(liveRecords(library, 'groups').map(({ name }) => name));
+  const stem = [...splitGraphemes(group.name.replace(/ \(\d+\)$/, ''))];
+  for (let number = 2; ; number++) {
+    const suffix = ` (${number})`;
+    const name = stem.slice(0, TEXT_LIMITS.groupName - suffix.length).join('') + suffix;
+    if (!taken.has(name)) return saveGroup(library, { ...group, id: copyId, name }, now);
+  }
 }
 
 /** Puts favorites at the end of a group, or takes them out of it. */

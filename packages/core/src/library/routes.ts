@@ -1,9 +1,11 @@
-import { type MyRoute, myRouteSchema, ROUTE_STOPS } from '../wire';
+import { type MyRoute, myRouteSchema, type Route, ROUTE_STOPS, type StopOrder } from '../wire';
 import { liveIds } from './favorites';
 import { LimitError, requireRoom } from './limits';
 import { type Library, liveRecord, liveRecords, put } from './state';
 
 export type RouteDraft = Pick<MyRoute, 'id' | 'name' | 'stopIds' | 'mode'>;
+
+type Journey = Pick<Route, 'durationSec' | 'distanceM'>;
 
 const routeDraftSchema = myRouteSchema.omit({ updatedAt: true, deleted: true });
 
@@ -27,3 +29,18 @@ export function addStop(library: Library, routeId: string, favoriteId: string, n
 }
 
 export const isIncomplete = (stops: readonly unknown[]): boolean => stops.length < ROUTE_STOPS.min;
+
+/** The whole minutes that one time is shorter than another, as both are shown: rounded up. */
+export const minutesSaved = ({ givenDurationSec, durationSec }: StopOrder): number =>
+  Math.max(0, Math.ceil(givenDurationSec / 60) - Math.ceil(durationSec / 60));
+
+/** The sum over all legs, or null while any is missing: a partial sum would read as the whole. */
+export function totalOf(legs: readonly (Journey | undefined)[]): Journey | null {
+  const total = { durationSec: 0, distanceM: 0 };
+  for (const leg of legs) {
+    if (!leg) return null;
+    total.durationSec += leg.durationSec;
+    total.distanceM += leg.distanceM;
+  }
+  return total;
+}

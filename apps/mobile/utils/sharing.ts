@@ -1,0 +1,17 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+/** Whether `sendLink` opens a share sheet. If not, it copies the link. */
+export const hasShareSheet = (): boolean => true;
+
+export async function sendLink(title: string, url: string): Promise<void> {
+  await Share.share({ title, message: url });
+}
+
+export async function exportGpx(fileName: string, gpx: string): Promise<void> {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(gpx);
+  await shareAsync(file.uri, { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' });
+}

@@ -1,0 +1,101 @@
+import { decode, encodeURI as encodeUrlSafe } from 'js-base64';
+import * as z from 'zod';
+import { toIso } from '../time';
+import { groupSchema, idSchema, LIBRARY_LIMITS, type MySpot, mySpotSchema, type Spot } from '../wire';
+import { addFavorites, findFavorite, type NewFavorite, spotAsFavorite } from './favorites';
+import { type GroupDraft, saveGroup } from './groups';
+import type { AvailablePlace } from './places';
+import { type Library, liveRecords, put } from './state';
+
+/** Room for 200 own places with long Japanese names. The server accepts an address of this length. */
+export const LONGEST_GROUP_CODE = 48_000;
+const CODE_FORMAT = 1;
+
+/** All that a link tells of the sender's own place: no memo, address or id. */
+export type SharedPlace = Pick<MySpot, 'name' | 'category' | 'lat' | 'lng'>;
+
+export interface SharedGroup extends Pick<GroupDraft, 'name' | 'color'> {
+  /** A published spot's id, or one of the sender's own places. */
+  members: (string | SharedPlace)[];
+}
+
+const { name, category, lat, lng } = mySpotSchema.shape;
+const payloadSchema = z.tuple([
+  z.literal(CODE_FORMAT),
+  groupSchema.shape.name,
+  groupSchema.shape.color,
+  z.array(z.union([idSchema, z.tuple([name, category, lat, lng])])).min(1),
+]);
+
+/** FNV-1a. It tells a link that a messenger has cut or altered from a whole one; it is no signature. */
+function checksum(text: string): string {
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  return (hash >>> 0).toString(16).padStart(8, '0');
+}
+
+const CHECKSUM_LENGTH = 8;
+const toDecimetre = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;
+
+/** The group as text for a link, or null if it is too big for one. It ends in a letter or digit, as linkifiers need. */
+export function encodeGroup(
+  group: Pick<GroupDraft, 'name' | 'color'>,
+  places: readonly AvailablePlace[],
+): string | null {
+  const members = places.map(({ favorite, mySpot }) =>
+    mySpot ? [mySpot.name, mySpot.category, toDecimetre(mySpot.lat), toDecimetre(mySpot.lng)] : favorite.refId,
+  );
+  const json = JSON.stringify([CODE_FORMAT, group.name, group.color, members]);
+  const code = encodeUrlSafe(json) + checksum(json);
+  return code.length > LONGEST_GROUP_CODE || members.length > LIBRARY_LIMITS.favorites ? null : code;
+}
+
+function readPayload(code: string): unknown {
+  try {
+    const json = decode(code.slice(0, -CHECKSUM_LENGTH));
+    return checksum(json) === code.slice(-CHECKSUM_LENGTH) ? JSON.parse(json) : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+export function decodeGroup(code: string): SharedGroup | 'damaged' | 'oversized' {
+  if (code.length > LONGEST_GROUP_CODE) return 'oversized';
+  const payload = readPayload(code);
+  if (Array.isArray(payload) && payload[3]?.length > LIBRARY_LIMITS.favorites) return 'oversized';
+  const { data } = payloadSchema.safeParse(payload);
+  if (!data || data[1].trim() === '') return 'damaged';
+  const members = [...new Set(data[3])].map((member) =>
+    typeof member === 'string' ? member : { name: member[0], category: member[1], lat: member[2], lng: member[3] },
+  );
+  return { name: data[1], color: data[2], members };
+}
+
+const samePlaceKey = (place: SharedPlace): string =>
+  `${toDecimetre(place.lat)},${toDecimetre(place.lng)},${place.name}`;
+
+/** Saves a copy of a shared group, whole or not at all. Places that the user has already are not added again. */
+export function saveSharedGroup(
+  library: Library,
+  group: Omit<GroupDraft, 'favoriteIds'>,
+  members: readonly (Spot | SharedPlace)[],
+  newId: () => string,
+  now: number,
+): Library {
+  const ownIds = new Map(liveRecords(library, 'mySpots').map((mySpot) => [samePlaceKey(mySpot), mySpot.id]));
+  const createdAt = toIso(now);
+  const mySpots: Omit<MySpot, 'updatedAt'>[] = [];
+  const favorites = members.map((member): NewFavorite => {
+    if ('id' in member) return spotAsFavorite(member);
+    const key = samePlaceKey(member);
+    if (!ownIds.has(key)) {
+      const id = newId();
+      ownIds.set(key, id);
+      mySpots.push({ ...member, id, memo: '', createdAt });
+    }
+    return { kind: 'myspot', refId: ownIds.get(key)! };
+  });
+  const next = addFavorites(put(library, 'mySpots', mySpots, now), favorites, now);
+  const favoriteIds = favorites.map(({ kind, refId }) => findFavorite(next, kind, refId)!.id);
+  return saveGroup(next, { ...group, favoriteIds }, now);
+}
