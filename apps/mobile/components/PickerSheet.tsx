@@ -11,11 +11,13 @@ import { Text } from './Text';
 interface PickerSheetProps {
   title: string;
   onClose: () => void;
+  /** Stays in sight under the choices. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A short list of choices or actions at the bottom of the screen. It is open while it is mounted. */
-export function PickerSheet({ title, onClose, children }: PickerSheetProps): ReactElement {
+export function PickerSheet({ title, onClose, footer, children }: PickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
@@ -32,6 +34,7 @@ export function PickerSheet({ title, onClose, children }: PickerSheetProps): Rea
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
         <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        {footer}
       </View>
     </Overlay>
   );

@@ -1,5 +1,6 @@
 import { type Library, textProblem } from '@city-guide/core/library';
 import { countCharacters } from '@city-guide/core/text';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -22,13 +23,14 @@ export interface Draft<Fields> {
   errors: { [Key in keyof Fields]?: string };
   /** Saves what there is to save, and goes on only if that worked. */
   saveThen: (next: () => void) => Promise<void>;
-  /** Lets the screen be left with no question, as after a deletion. */
-  abandon: () => void;
+  /** Leaves with no question about edits, if the deletion happens. */
+  leaveAfter: (deletion: Promise<boolean>) => Promise<void>;
 }
 
 /** A form over a record. Only edited fields are held, so a sync still shows in the others. */
 export function useDraft<Fields extends { name: string }>({ base, isNew, limits, store }: DraftOptions<Fields>): Draft<Fields> {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [edits, setEdits] = useState<Partial<Fields>>({});
   const [tried, setTried] = useState(false);
   const fields = { ...base, ...edits };
@@ -58,11 +60,17 @@ export function useDraft<Fields extends { name: string }>({ base, isNew, limits,
     setAfter({ next });
   }
 
+  async function leaveAfter(deletion: Promise<boolean>): Promise<void> {
+    if (!(await deletion)) return;
+    abandon();
+    navigation.goBack();
+  }
+
   return {
     fields,
     edit: (change) => setEdits((current) => ({ ...current, ...change })),
     errors: tried ? errors : {},
     saveThen,
-    abandon,
+    leaveAfter,
   };
 }

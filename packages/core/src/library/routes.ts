@@ -1,6 +1,7 @@
 import { type MyRoute, myRouteSchema, type Route, ROUTE_STOPS, type StopOrder } from '../wire';
 import { liveIds } from './favorites';
 import { LimitError, requireRoom } from './limits';
+import type { SavedPlace } from './places';
 import { type Library, liveRecord, liveRecords, put } from './state';
 
 export type RouteDraft = Pick<MyRoute, 'id' | 'name' | 'stopIds' | 'mode'>;
@@ -43,4 +44,10 @@ export function totalOf(legs: readonly (Journey | undefined)[]): Journey | null 
     total.distanceM += leg.distanceM;
   }
   return total;
+}
+
+/** A stop that is no longer available is passed over. One that is only not downloaded must be waited for. */
+export function isReadyToStart(places: readonly SavedPlace[]): boolean {
+  const stops = places.filter(({ status }) => status !== 'gone');
+  return !isIncomplete(stops) && stops.every(({ status }) => status === 'available');
 }

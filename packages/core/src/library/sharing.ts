@@ -4,7 +4,7 @@ import { toIso } from '../time';
 import { groupSchema, idSchema, LIBRARY_LIMITS, type MySpot, mySpotSchema, type Spot } from '../wire';
 import { addFavorites, findFavorite, type NewFavorite, spotAsFavorite } from './favorites';
 import { type GroupDraft, saveGroup } from './groups';
-import type { AvailablePlace } from './places';
+import { isAvailable, type SavedPlace } from './places';
 import { type Library, liveRecords, put } from './state';
 
 /** Room for 200 own places with long Japanese names. The server accepts an address of this length. */
@@ -40,11 +40,15 @@ const toDecimetre = (degrees: number): number => Math.round(degrees * 1e6) / 1e6
 /** The group as text for a link, or null if it is too big for one. It ends in a letter or digit, as linkifiers need. */
 export function encodeGroup(
   group: Pick<GroupDraft, 'name' | 'color'>,
-  places: readonly AvailablePlace[],
+  places: readonly SavedPlace[],
 ): string | null {
-  const members = places.map(({ favorite, mySpot }) =>
-    mySpot ? [mySpot.name, mySpot.category, toDecimetre(mySpot.lat), toDecimetre(mySpot.lng)] : favorite.refId,
-  );
+  // A spot that is not downloaded yet still has its id, which is all that a link needs.
+  const members = places
+    .filter(({ status }) => status !== 'gone')
+    .map((place) => {
+      const own = isAvailable(place) && place.mySpot;
+      return own ? [own.name, own.category, toDecimetre(own.lat), toDecimetre(own.lng)] : place.favorite.refId;
+    });
   const json = JSON.stringify([CODE_FORMAT, group.name, group.color, members]);
   const code = encodeUrlSafe(json) + checksum(json);
   return code.length > LONGEST_GROUP_CODE || members.length > LIBRARY_LIMITS.favorites ? null : code;
