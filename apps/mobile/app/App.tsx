@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/queryClient';
 import { DialogHost } from '@/components/DialogHost';
+import { GroupPickerHost } from '@/components/library/GroupPickerHost';
 import { PhoneFrame } from '@/components/PhoneFrame';
 import { ToastHost } from '@/components/ToastHost';
 import { FONTS } from '@/constants/theme';
@@ -49,6 +50,7 @@ export function App(): ReactElement | null {
           <SystemBars style={{ navigationBar: barStyle }} />
           <PhoneFrame>
             <Navigation />
+            <GroupPickerHost />
             <DialogHost />
             <ToastHost />
           </PhoneFrame>

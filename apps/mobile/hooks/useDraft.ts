@@ -28,7 +28,12 @@ export interface Draft<Fields> {
 }
 
 /** A form over a record. Only edited fields are held, so a sync still shows in the others. */
-export function useDraft<Fields extends { name: string }>({ base, isNew, limits, store }: DraftOptions<Fields>): Draft<Fields> {
+export function useDraft<Fields extends { name: string }>({
+  base,
+  isNew,
+  limits,
+  store,
+}: DraftOptions<Fields>): Draft<Fields> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [edits, setEdits] = useState<Partial<Fields>>({});

@@ -12,17 +12,26 @@ import {
   type Stop,
   toStop,
 } from '@city-guide/core/library';
+import { isVisible } from '@city-guide/core/spots';
 import type { FavoriteGroup, MyRoute, MySpot } from '@city-guide/core/wire';
 import { useMemo } from 'react';
 import { useLibrary, useLibraryPart } from '@/stores/libraryStore';
 import { useHasAllContent, useSpotsById } from './useCityContent';
 import { useFormat } from './useFormat';
+import { useToday } from './useVisibleSpots';
 
 export function useCatalogue(): Catalogue {
   const spots = useSpotsById();
   const complete = useHasAllContent();
-  const { language } = useFormat();
-  return useMemo(() => ({ find: (id) => spots.get(id), complete, language }), [spots, complete, language]);
+  const today = useToday();
+  const { language, utcOffset } = useFormat();
+  return useMemo(() => {
+    const find: Catalogue['find'] = (id) => {
+      const spot = spots.get(id);
+      return spot && isVisible(spot, today, utcOffset) ? spot : undefined;
+    };
+    return { find, complete, language };
+  }, [spots, today, utcOffset, complete, language]);
 }
 
 /** The places that a group's or route's ids name, in order. */

@@ -211,7 +211,8 @@ export const library = defineTexts(
       notSaved: 'Not saved, because your favorites could not be read. See the Favorites tab.',
       reset: 'Start afresh',
       resetTitle: 'Start with no favorites?',
-      resetMessage: 'The unreadable data is set aside on this device, not erased. The app will no longer show it.',
+      resetMessage:
+        'The unreadable data is set aside on this device, not erased. The app will no longer show it.',
     },
     group: {
       label: 'Groups',

@@ -74,7 +74,8 @@ export async function favoriteIdsOf(places: readonly NewFavorite[]): Promise<str
 /** The places for which the group picker is open. It outlives the row or toast that opened it. */
 export const useGroupPicker = create<{ places: readonly NewFavorite[] | null }>(() => ({ places: null }));
 
-export const pickGroupFor = (places: readonly NewFavorite[] | null): void => useGroupPicker.setState({ places });
+export const pickGroupFor = (places: readonly NewFavorite[] | null): void =>
+  useGroupPicker.setState({ places });
 
 export async function heart(place: NewFavorite): Promise<void> {
   if (!(await tryChange((library, now) => addFavorites(library, [place], now)))) return;
@@ -84,8 +85,14 @@ export async function heart(place: NewFavorite): Promise<void> {
   });
 }
 
-export async function setInGroup(places: readonly NewFavorite[], group: FavoriteGroup, member: boolean): Promise<void> {
-  if (await tryWithFavorites(places, (library, ids, now) => setMembership(library, group.id, ids, member, now)))
+export async function setInGroup(
+  places: readonly NewFavorite[],
+  group: FavoriteGroup,
+  member: boolean,
+): Promise<void> {
+  if (
+    await tryWithFavorites(places, (library, ids, now) => setMembership(library, group.id, ids, member, now))
+  )
     showToast(i18n.t(member ? 'library.group.added' : 'library.group.takenOut', { name: group.name }));
 }
 
@@ -103,9 +110,12 @@ export async function deleteWithUndo(selection: Selection, name: string): Promis
   if (!deleted || !removed) return deleted;
   const undo = async (): Promise<void> => {
     if (useSession.getState().ownerId !== ownerId) return;
-    if (await tryChange((library, now) => restore(library, removed, now))) showToast(i18n.t('library.restored'));
+    if (await tryChange((library, now) => restore(library, removed, now)))
+      showToast(i18n.t('library.restored'));
   };
-  showToast(i18n.t('library.deleted', { name }), { action: { label: i18n.t('library.undo'), onPress: undo } });
+  showToast(i18n.t('library.deleted', { name }), {
+    action: { label: i18n.t('library.undo'), onPress: undo },
+  });
   return true;
 }
 

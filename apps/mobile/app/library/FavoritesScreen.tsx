@@ -19,13 +19,22 @@ import { pickGroupFor } from '@/stores/libraryActions';
 const TABS = ['spots', 'routes', 'groups'] as const;
 type Tab = (typeof TABS)[number];
 
-export function FavoritesScreen({ route: { params } }: StaticScreenProps<{ tab?: Tab } | undefined>): ReactElement {
+export function FavoritesScreen({
+  route: { params },
+}: StaticScreenProps<{ tab?: Tab } | undefined>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [places, groups, routes] = [useFavoritePlaces(), useGroups(), useMyRoutes()];
   // Whoever navigates here wants their tab, with nothing hidden by an old search or selection.
-  const opened = { params, tab: TABS.find((tab) => tab === params?.tab) ?? 'spots', query: '', selected: null };
-  const [held, setView] = useState<{ params: unknown; tab: Tab; query: string; selected: string[] | null }>(opened);
+  const opened = {
+    params,
+    tab: TABS.find((tab) => tab === params?.tab) ?? 'spots',
+    query: '',
+    selected: null,
+  };
+  const [held, setView] = useState<{ params: unknown; tab: Tab; query: string; selected: string[] | null }>(
+    opened,
+  );
   const view = held.params === params ? held : opened;
   const { tab, query, selected } = view;
   const select = (ids: string[] | null): void => setView({ ...view, selected: ids });
@@ -42,7 +51,10 @@ export function FavoritesScreen({ route: { params } }: StaticScreenProps<{ tab?:
     routes: { label: t('library.route.new'), onPress: () => navigation.navigate('MyRouteEdit') },
     groups: { label: t('library.group.new'), onPress: () => navigation.navigate('GroupEdit') },
   }[tab];
-  const browse = { label: t('library.empty.browse'), onPress: () => navigation.navigate('Tabs', { screen: 'Map' }) };
+  const browse = {
+    label: t('library.empty.browse'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Map' }),
+  };
 
   return (
     <Screen
@@ -55,7 +67,11 @@ export function FavoritesScreen({ route: { params } }: StaticScreenProps<{ tab?:
         ) : (
           <>
             {tab === 'spots' && available.length > 1 && (
-              <IconButton icon="checkmark-circle-outline" label={t('library.select')} onPress={() => select([])} />
+              <IconButton
+                icon="checkmark-circle-outline"
+                label={t('library.select')}
+                onPress={() => select([])}
+              />
             )}
             <IconButton icon="add" {...add} />
           </>
@@ -63,7 +79,13 @@ export function FavoritesScreen({ route: { params } }: StaticScreenProps<{ tab?:
       }
       footer={
         selected && (
-          <Button icon="folder-outline" label={t('library.selected', { count: chosen.length })} disabled={chosen.length === 0} onPress={groupChosen} style={styles.fill} />
+          <Button
+            icon="folder-outline"
+            label={t('library.selected', { count: chosen.length })}
+            disabled={chosen.length === 0}
+            onPress={groupChosen}
+            style={styles.fill}
+          />
         )
       }
     >
@@ -77,12 +99,24 @@ export function FavoritesScreen({ route: { params } }: StaticScreenProps<{ tab?:
           <LibraryList
             {...search}
             items={searchPlaces(selected ? available : places, query)}
-            empty={{ icon: 'heart-outline', title: t('library.empty.spots'), hint: t('library.empty.spotsHint'), action: browse }}
+            empty={{
+              icon: 'heart-outline',
+              title: t('library.empty.spots'),
+              hint: t('library.empty.spotsHint'),
+              action: browse,
+            }}
             row={(place) =>
               selected ? (
-                <PlaceChoice place={place} checked={selected.includes(place.id)} onPress={() => select(toggled(selected, place.id))} />
+                <PlaceChoice
+                  place={place}
+                  checked={selected.includes(place.id)}
+                  onPress={() => select(toggled(selected, place.id))}
+                />
               ) : (
-                <FavoriteRow place={place} groups={groups.filter(({ favoriteIds }) => favoriteIds.includes(place.id))} />
+                <FavoriteRow
+                  place={place}
+                  groups={groups.filter(({ favoriteIds }) => favoriteIds.includes(place.id))}
+                />
               )
             }
           />
@@ -91,7 +125,12 @@ export function FavoritesScreen({ route: { params } }: StaticScreenProps<{ tab?:
           <LibraryList
             {...search}
             items={searchNamed(routes, query)}
-            empty={{ icon: 'trail-sign-outline', title: t('library.empty.routes'), hint: t('library.empty.routesHint'), action: add }}
+            empty={{
+              icon: 'trail-sign-outline',
+              title: t('library.empty.routes'),
+              hint: t('library.empty.routesHint'),
+              action: add,
+            }}
             row={(route) => <MyRouteRow route={route} />}
           />
         )}
@@ -99,7 +138,12 @@ export function FavoritesScreen({ route: { params } }: StaticScreenProps<{ tab?:
           <LibraryList
             {...search}
             items={searchNamed(groups, query)}
-            empty={{ icon: 'folder-outline', title: t('library.empty.groups'), hint: t('library.empty.groupsHint'), action: add }}
+            empty={{
+              icon: 'folder-outline',
+              title: t('library.empty.groups'),
+              hint: t('library.empty.groupsHint'),
+              action: add,
+            }}
             row={(group) => <GroupRow group={group} />}
           />
         )}

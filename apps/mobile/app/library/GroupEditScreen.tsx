@@ -23,7 +23,12 @@ function GroupForm({ id, record, isStored, members }: Edited<'groups'> & { membe
   const { t } = useTranslation();
   const navigation = useNavigation();
   const library = useLibrary();
-  const [blank] = useState(() => ({ id, name: '', color: nextGroupColor(library), favoriteIds: members?.split(',') ?? [] }));
+  const [blank] = useState(() => ({
+    id,
+    name: '',
+    color: nextGroupColor(library),
+    favoriteIds: members?.split(',') ?? [],
+  }));
   const { fields, edit, errors, saveThen, leaveAfter } = useDraft<GroupDraft>({
     base: record ?? blank,
     isNew: !isStored,
@@ -51,7 +56,12 @@ function GroupForm({ id, record, isStored, members }: Edited<'groups'> & { membe
       actions={record && <MoreButton name={record.name} actions={[...others.map(afterSaving), remove]} />}
       footer={
         <>
-          <Button kind={showOnMap ? 'secondary' : 'primary'} label={t('common.save')} onPress={() => saveThen(finish)} style={styles.grow} />
+          <Button
+            kind={showOnMap ? 'secondary' : 'primary'}
+            label={t('common.save')}
+            onPress={() => saveThen(finish)}
+            style={styles.grow}
+          />
           {showOnMap && <Button {...afterSaving(showOnMap)} style={styles.grow} />}
         </>
       }
@@ -61,7 +71,13 @@ function GroupForm({ id, record, isStored, members }: Edited<'groups'> & { membe
         onChange={(favoriteIds) => edit({ favoriteIds })}
         above={
           <>
-            <TextField label={t('library.name')} placeholder={t('library.group.example')} value={fields.name} error={errors.name} onChangeText={(name) => edit({ name })} />
+            <TextField
+              label={t('library.name')}
+              placeholder={t('library.group.example')}
+              value={fields.name}
+              error={errors.name}
+              onChangeText={(name) => edit({ name })}
+            />
             <ColorChoices value={fields.color} onChange={(color) => edit({ color })} />
             {share && (
               <View style={styles.tools}>
@@ -78,7 +94,9 @@ function GroupForm({ id, record, isStored, members }: Edited<'groups'> & { membe
 }
 
 /** `members` are the favorites' ids that a new group begins with, joined by commas. */
-export function GroupEditScreen({ route: { params } }: StaticScreenProps<{ id?: string; members?: string } | undefined>): ReactElement {
+export function GroupEditScreen({
+  route: { params },
+}: StaticScreenProps<{ id?: string; members?: string } | undefined>): ReactElement {
   const { t } = useTranslation();
   return (
     <RecordGate kind="groups" id={params?.id} title={t('library.group.label')}>

@@ -42,11 +42,30 @@ function RouteForm({ id, record, isStored, stop }: Edited<'routes'> & { stop?: s
     <Screen
       layout="fill"
       title={t(record ? 'library.route.edit' : 'library.route.new')}
-      actions={record && <IconButton icon="trash-outline" label={t('common.delete')} onPress={() => leaveAfter(deleteWithUndo({ routes: [id] }, record.name))} />}
+      actions={
+        record && (
+          <IconButton
+            icon="trash-outline"
+            label={t('common.delete')}
+            onPress={() => leaveAfter(deleteWithUndo({ routes: [id] }, record.name))}
+          />
+        )
+      }
       footer={
         <>
-          <Button kind="secondary" label={t('common.save')} onPress={() => saveThen(finish)} style={styles.half} />
-          <Button icon="navigate" label={t('library.route.start')} disabled={!ready} onPress={() => openRoute({ start: true })} style={styles.half} />
+          <Button
+            kind="secondary"
+            label={t('common.save')}
+            onPress={() => saveThen(finish)}
+            style={styles.half}
+          />
+          <Button
+            icon="navigate"
+            label={t('library.route.start')}
+            disabled={!ready}
+            onPress={() => openRoute({ start: true })}
+            style={styles.half}
+          />
         </>
       }
     >
@@ -56,7 +75,13 @@ function RouteForm({ id, record, isStored, stop }: Edited<'routes'> & { stop?: s
         onChange={(stopIds) => edit({ stopIds })}
         above={
           <>
-            <TextField label={t('library.name')} placeholder={t('library.route.example')} value={fields.name} error={errors.name} onChangeText={(name) => edit({ name })} />
+            <TextField
+              label={t('library.name')}
+              placeholder={t('library.route.example')}
+              value={fields.name}
+              error={errors.name}
+              onChangeText={(name) => edit({ name })}
+            />
             <ModeChips value={fields.mode} onChange={(mode) => edit({ mode })} />
           </>
         }
@@ -66,7 +91,11 @@ function RouteForm({ id, record, isStored, stop }: Edited<'routes'> & { stop?: s
           ) : (
             <Banner
               icon="information-circle"
-              text={waiting ? t('common.needsConnection') : `${t('library.route.incomplete')} – ${t('library.route.incompleteHint')}`}
+              text={
+                waiting
+                  ? t('common.needsConnection')
+                  : `${t('library.route.incomplete')} – ${t('library.route.incompleteHint')}`
+              }
             />
           )
         }
@@ -76,7 +105,9 @@ function RouteForm({ id, record, isStored, stop }: Edited<'routes'> & { stop?: s
 }
 
 /** `stop` is the favorite that a new route begins with. */
-export function MyRouteEditScreen({ route: { params } }: StaticScreenProps<{ id?: string; stop?: string } | undefined>): ReactElement {
+export function MyRouteEditScreen({
+  route: { params },
+}: StaticScreenProps<{ id?: string; stop?: string } | undefined>): ReactElement {
   const { t } = useTranslation();
   return (
     <RecordGate kind="routes" id={params?.id} title={t('library.tabs.routes')}>

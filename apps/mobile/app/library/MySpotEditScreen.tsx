@@ -26,20 +26,32 @@ import { deleteMySpot } from '@/stores/libraryActions';
 import { useLocation } from '@/stores/locationStore';
 import { showToast } from '@/utils/toast';
 
-const LIMITS = { name: TEXT_LIMITS.mySpotName, memo: TEXT_LIMITS.memo, addressLabel: TEXT_LIMITS.addressLabel };
+const LIMITS = {
+  name: TEXT_LIMITS.mySpotName,
+  memo: TEXT_LIMITS.memo,
+  addressLabel: TEXT_LIMITS.addressLabel,
+};
 
 function MySpotForm({ id, record, isStored, start }: Edited<'mySpots'> & { start: LatLng }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const keyboardShown = useKeyboardShown();
-  const [blank] = useState<MySpotDraft>({ id, name: '', memo: '', category: 'sightseeing', lat: start.lat, lng: start.lng });
+  const [blank] = useState<MySpotDraft>({
+    id,
+    name: '',
+    memo: '',
+    category: 'sightseeing',
+    lat: start.lat,
+    lng: start.lng,
+  });
   const [pin, setPin] = useState<LatLng>();
   const lookup = useAddressLookup(pin ?? (record?.addressLabel ? null : blank));
   const { fields, edit, errors, saveThen, leaveAfter } = useDraft<MySpotDraft>({
     base: record ?? blank,
     isNew: !isStored,
     limits: LIMITS,
-    store: (library, draft, now) => saveMySpot(library, { ...draft, addressLabel: draft.addressLabel ?? lookup.label }, now),
+    store: (library, draft, now) =>
+      saveMySpot(library, { ...draft, addressLabel: draft.addressLabel ?? lookup.label }, now),
   });
   // What is typed or stored is never replaced: a newer address is only offered.
   const address = fields.addressLabel ?? lookup.label ?? '';
@@ -56,34 +68,86 @@ function MySpotForm({ id, record, isStored, start }: Edited<'mySpots'> & { start
     <Screen
       layout="fill"
       title={t(record ? 'library.mySpot.edit' : 'library.mySpot.new')}
-      actions={record && <IconButton icon="trash-outline" label={t('common.delete')} onPress={() => leaveAfter(deleteMySpot(record))} />}
+      actions={
+        record && (
+          <IconButton
+            icon="trash-outline"
+            label={t('common.delete')}
+            onPress={() => leaveAfter(deleteMySpot(record))}
+          />
+        )
+      }
       footer={
         <>
           {record && (
-            <Button kind="secondary" icon="navigate" label={t('common.route')} onPress={() => saveThen(() => navigation.navigate('Route', { mySpotId: id }))} style={styles.half} />
+            <Button
+              kind="secondary"
+              icon="navigate"
+              label={t('common.route')}
+              onPress={() => saveThen(() => navigation.navigate('Route', { mySpotId: id }))}
+              style={styles.half}
+            />
           )}
           <Button label={t('common.save')} onPress={() => saveThen(finish)} style={styles.half} />
         </>
       }
     >
       <View style={keyboardShown ? styles.foldedMap : styles.map}>
-        <CityMap initialFit={[blank]} draggablePin={{ position: { lat: fields.lat, lng: fields.lng }, onMove: movePin }} onPress={movePin} />
+        <CityMap
+          initialFit={[blank]}
+          draggablePin={{ position: { lat: fields.lat, lng: fields.lng }, onMove: movePin }}
+          onPress={movePin}
+        />
       </View>
-      <ScrollView style={styles.form} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+      <ScrollView
+        style={styles.form}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}
+      >
         <Text size="caption" color="textSecondary">
           {t('library.mySpot.pinHint')}
         </Text>
-        <TextField label={t('library.name')} placeholder={t('library.mySpot.example')} value={fields.name} error={errors.name} onChangeText={(name) => edit({ name })} />
-        <TextField label={t('library.mySpot.address')} value={address} hint={address ? undefined : lookup.hint} error={errors.addressLabel} onChangeText={(addressLabel) => edit({ addressLabel })} />
+        <TextField
+          label={t('library.name')}
+          placeholder={t('library.mySpot.example')}
+          value={fields.name}
+          error={errors.name}
+          onChangeText={(name) => edit({ name })}
+        />
+        <TextField
+          label={t('library.mySpot.address')}
+          value={address}
+          hint={address ? undefined : lookup.hint}
+          error={errors.addressLabel}
+          onChangeText={(addressLabel) => edit({ addressLabel })}
+        />
         {pin && lookup.label && lookup.label !== address ? (
-          <Button small kind="tinted" label={t('library.mySpot.useAddress', { label: lookup.label })} onPress={() => edit({ addressLabel: lookup.label })} />
+          <Button
+            small
+            kind="tinted"
+            label={t('library.mySpot.useAddress', { label: lookup.label })}
+            onPress={() => edit({ addressLabel: lookup.label })}
+          />
         ) : null}
         <ChipField label={t('library.mySpot.category')}>
           {CATEGORIES.map((category) => (
-            <Chip key={category} role="radio" icon={CATEGORY_LOOKS[category].icon} label={t(`common.category.${category}`)} selected={category === fields.category} onPress={() => edit({ category })} />
+            <Chip
+              key={category}
+              role="radio"
+              icon={CATEGORY_LOOKS[category].icon}
+              label={t(`common.category.${category}`)}
+              selected={category === fields.category}
+              onPress={() => edit({ category })}
+            />
           ))}
         </ChipField>
-        <TextField multiline label={t('library.mySpot.memo')} value={fields.memo} error={errors.memo} onChangeText={(memo) => edit({ memo })} />
+        <TextField
+          multiline
+          label={t('library.mySpot.memo')}
+          value={fields.memo}
+          error={errors.memo}
+          onChangeText={(memo) => edit({ memo })}
+        />
         {isStored && <Memberships place={{ kind: 'myspot', refId: id }} />}
       </ScrollView>
     </Screen>
@@ -91,7 +155,9 @@ function MySpotForm({ id, record, isStored, start }: Edited<'mySpots'> & { start
 }
 
 /** With no position given, a new spot begins where the user is, or else at the city's start. */
-export function MySpotEditScreen({ route: { params } }: StaticScreenProps<{ id?: string; lat?: number; lng?: number }>): ReactElement {
+export function MySpotEditScreen({
+  route: { params },
+}: StaticScreenProps<{ id?: string; lat?: number; lng?: number }>): ReactElement {
   const { t } = useTranslation();
   const city = useCity();
   const [here] = useState(() => useLocation.getState().position);

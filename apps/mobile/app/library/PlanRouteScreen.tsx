@@ -30,7 +30,14 @@ function Saving({ quickest }: { quickest: QuickestOrder }): ReactElement | null 
     case 'failed': {
       const reason = t(quickest.offline ? 'common.needsConnection' : 'library.route.unavailable');
       const action = { label: t('common.retry'), onPress: quickest.retry };
-      return <Banner icon="alert-circle" tone="danger" text={t('library.plan.failed', { reason })} action={action} />;
+      return (
+        <Banner
+          icon="alert-circle"
+          tone="danger"
+          text={t('library.plan.failed', { reason })}
+          action={action}
+        />
+      );
     }
     case 'ready': {
       const [minutes, total] = [minutesSaved(quickest), duration(quickest.durationSec)];
@@ -69,11 +76,24 @@ function Planner({ group }: { group: FavoriteGroup }): ReactElement {
   return (
     <Screen
       title={t('library.plan.title')}
-      footer={<Button label={t('library.plan.create')} disabled={isIncomplete(chosen)} busy={quickest.status === 'loading'} onPress={create} style={styles.fill} />}
+      footer={
+        <Button
+          label={t('library.plan.create')}
+          disabled={isIncomplete(chosen)}
+          busy={quickest.status === 'loading'}
+          onPress={create}
+          style={styles.fill}
+        />
+      }
     >
       <ModeChips value={mode} onChange={setMode} />
       <Card rows>
-        <SwitchRow label={t('library.plan.quickest')} detail={t('library.plan.quickestHint')} value={reorder} onChange={setReorder} />
+        <SwitchRow
+          label={t('library.plan.quickest')}
+          detail={t('library.plan.quickestHint')}
+          value={reorder}
+          onChange={setReorder}
+        />
       </Card>
       <Saving quickest={quickest} />
       <Text bold role="heading">
@@ -81,7 +101,13 @@ function Planner({ group }: { group: FavoriteGroup }): ReactElement {
       </Text>
       <Card rows>
         {(reorder ? [...stops, ...others] : members).map((place) => (
-          <PlaceChoice key={place.id} place={place} checked={stops.includes(place)} number={stops.indexOf(place) + 1 || undefined} onPress={() => toggle(place.id)} />
+          <PlaceChoice
+            key={place.id}
+            place={place}
+            checked={stops.includes(place)}
+            number={stops.indexOf(place) + 1 || undefined}
+            onPress={() => toggle(place.id)}
+          />
         ))}
       </Card>
     </Screen>

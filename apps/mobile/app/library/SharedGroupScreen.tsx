@@ -35,8 +35,11 @@ function MemberRow({ member }: { member: Spot | SharedPlace }): ReactElement {
   const spot = 'id' in member ? member : undefined;
   return (
     <View accessible style={styles.inset}>
-      <Summary picture={<Thumbnail category={member.category} url={spot?.photos[0]} />} title={local(member.name, spot?.nameEn)}>
-        <Tag label={t(spot ? `common.category.${spot.category}` : 'library.share.sendersPlace')} />
+      <Summary
+        picture={<Thumbnail category={member.category} url={spot?.photos[0]} />}
+        title={local(member.name, spot?.nameEn)}
+      >
+        <Tag label={t(spot ? `spot.kind.${spot.category}` : 'library.share.sendersPlace')} />
       </Summary>
     </View>
   );
@@ -50,17 +53,30 @@ function Preview({ group, code }: { group: SharedGroup; code: string }): ReactEl
   const [id] = useState(newId);
   const { name, color } = group;
   const members = useMemo(
-    () => group.members.flatMap((member): (Spot | SharedPlace)[] | Spot | SharedPlace => (typeof member === 'string' ? (find(member) ?? []) : member)),
+    () =>
+      group.members.flatMap((member): (Spot | SharedPlace)[] | Spot | SharedPlace =>
+        typeof member === 'string' ? (find(member) ?? []) : member,
+      ),
     [group, find],
   );
   const pins = useMemo(
-    () => members.map((member, index): MapPin => ({ id: String(index), lat: member.lat, lng: member.lng, color, icon: 'id' in member ? member.category : 'myspot' })),
+    () =>
+      members.map((member, index): MapPin => ({
+        id: String(index),
+        lat: member.lat,
+        lng: member.lng,
+        color,
+        icon: 'id' in member ? member.category : 'myspot',
+      })),
     [members, color],
   );
   const missing = group.members.length - members.length;
 
   async function save(): Promise<void> {
-    if (!(await tryChange((library, now) => saveSharedGroup(library, { id, name, color }, members, newId, now)))) return;
+    if (
+      !(await tryChange((library, now) => saveSharedGroup(library, { id, name, color }, members, newId, now)))
+    )
+      return;
     navigation.navigate('Tabs', { screen: 'Favorites', params: { tab: 'groups' } }, { pop: true });
     showToast(t('library.saved', { name }));
   }
@@ -72,9 +88,19 @@ function Preview({ group, code }: { group: SharedGroup; code: string }): ReactEl
       footer={
         <>
           {IS_PREVIEW && (
-            <Button kind="secondary" label={t('library.share.openInApp')} onPress={() => openURL(`${APP_SCHEME}://${SHARED_GROUP_PATH}?g=${code}`)} style={styles.button} />
+            <Button
+              kind="secondary"
+              label={t('library.share.openInApp')}
+              onPress={() => openURL(`${APP_SCHEME}://${SHARED_GROUP_PATH}?g=${code}`)}
+              style={styles.button}
+            />
           )}
-          <Button label={t('library.share.save')} disabled={members.length === 0} onPress={save} style={styles.button} />
+          <Button
+            label={t('library.share.save')}
+            disabled={members.length === 0}
+            onPress={save}
+            style={styles.button}
+          />
         </>
       }
     >
@@ -94,7 +120,9 @@ function Preview({ group, code }: { group: SharedGroup; code: string }): ReactEl
                 {t('library.places', { count: members.length })}
               </Text>
             </Summary>
-            {missing > 0 && <Banner icon="information-circle" text={t('library.share.missing', { count: missing })} />}
+            {missing > 0 && (
+              <Banner icon="information-circle" text={t('library.share.missing', { count: missing })} />
+            )}
           </View>
         }
       />
@@ -103,7 +131,9 @@ function Preview({ group, code }: { group: SharedGroup; code: string }): ReactEl
 }
 
 /** What a shared link opens. Nothing changes until the user saves a copy. */
-export function SharedGroupScreen({ route: { params } }: StaticScreenProps<{ g?: string } | undefined>): ReactElement {
+export function SharedGroupScreen({
+  route: { params },
+}: StaticScreenProps<{ g?: string } | undefined>): ReactElement {
   const { t } = useTranslation();
   const code = String(params?.g ?? '');
   const group = useMemo(() => decodeGroup(code), [code]);
@@ -112,7 +142,11 @@ export function SharedGroupScreen({ route: { params } }: StaticScreenProps<{ g?:
   return (
     <Screen title={t('library.share.received')}>
       {typeof group === 'string' ? (
-        <EmptyState icon="unlink-outline" title={t(`library.share.${group}`)} hint={t(`library.share.${group}Hint`)} />
+        <EmptyState
+          icon="unlink-outline"
+          title={t(`library.share.${group}`)}
+          hint={t(`library.share.${group}Hint`)}
+        />
       ) : (
         <AwaitingContent />
       )}

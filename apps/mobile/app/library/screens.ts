@@ -9,7 +9,11 @@ import { SharedGroupScreen } from './SharedGroupScreen';
 const getId = ({ params }: { params?: object }): string => JSON.stringify(params ?? {});
 
 export const libraryScreens = {
-  MySpotEdit: { screen: MySpotEditScreen, getId, linking: { path: 'my-spot', parse: { lat: Number, lng: Number } } },
+  MySpotEdit: {
+    screen: MySpotEditScreen,
+    getId,
+    linking: { path: 'my-spot', parse: { lat: Number, lng: Number } },
+  },
   GroupEdit: { screen: GroupEditScreen, getId, linking: 'group' },
   MyRouteEdit: { screen: MyRouteEditScreen, getId, linking: 'my-route' },
   PlanRoute: { screen: PlanRouteScreen, linking: 'plan-route' },

@@ -9,7 +9,13 @@ import { ChipField } from './ChipField';
 
 const NAMES = Object.keys(GROUP_COLORS) as (keyof typeof GROUP_COLORS)[];
 
-export function ColorChoices({ value, onChange }: { value: string; onChange: (color: string) => void }): ReactElement {
+export function ColorChoices({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (color: string) => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <ChipField label={t('library.group.color')}>
@@ -18,8 +24,17 @@ export function ColorChoices({ value, onChange }: { value: string; onChange: (co
           const color = GROUP_COLORS[name];
           const chosen = color === value.toUpperCase();
           return (
-            <Touchable key={name} role="radio" aria-label={t(`library.colors.${name}`)} aria-checked={chosen} onPress={() => onChange(color)} style={[styles.target, chosen && { borderColor: color }]}>
-              <View style={[styles.swatch, { backgroundColor: color }]}>{chosen && <Icon name="checkmark" color="onFill" />}</View>
+            <Touchable
+              key={name}
+              role="radio"
+              aria-label={t(`library.colors.${name}`)}
+              aria-checked={chosen}
+              onPress={() => onChange(color)}
+              style={[styles.target, chosen && { borderColor: color }]}
+            >
+              <View style={[styles.swatch, { backgroundColor: color }]}>
+                {chosen && <Icon name="checkmark" color="onFill" />}
+              </View>
             </Touchable>
           );
         })}
@@ -30,6 +45,13 @@ export function ColorChoices({ value, onChange }: { value: string; onChange: (co
 
 const styles = StyleSheet.create({
   colors: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', paddingTop: space.xs },
-  target: { width: size.touch, height: size.touch, padding: space.xs, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.round },
+  target: {
+    width: size.touch,
+    height: size.touch,
+    padding: space.xs,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.round,
+  },
   swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
 });

@@ -40,7 +40,13 @@ export function FavoritePicker({ ids, stops, onChange, onClose }: FavoritePicker
   return (
     <PickerSheet title={t('library.addFavorites')} onClose={onClose} footer={footer}>
       {places.length >= WORTH_SEARCHING && <SearchBox value={query} onChange={setQuery} />}
-      {places.length === 0 && <EmptyState icon="heart-outline" title={t('library.empty.spots')} hint={t('library.empty.spotsHint')} />}
+      {places.length === 0 && (
+        <EmptyState
+          icon="heart-outline"
+          title={t('library.empty.spots')}
+          hint={t('library.empty.spotsHint')}
+        />
+      )}
       {places.length > 0 && found.length === 0 && <EmptyState icon="search" title={t('library.noMatch')} />}
       {found.map((place) => (
         <PlaceChoice

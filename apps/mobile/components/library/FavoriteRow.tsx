@@ -24,11 +24,16 @@ export function FavoriteRow({ place, groups }: { place: SavedPlace; groups: Favo
     );
 
   const { mySpot, favorite } = place;
-  const group: Action = { label: t('library.group.label'), icon: 'folder-outline', onPress: () => pickGroupFor([favorite]) };
+  const group: Action = {
+    label: t('library.group.label'),
+    icon: 'folder-outline',
+    onPress: () => pickGroupFor([favorite]),
+  };
   const route: Action = {
     label: t('common.route'),
     icon: 'navigate-outline',
-    onPress: () => navigation.navigate('Route', mySpot ? { mySpotId: mySpot.id } : { spotId: favorite.refId }),
+    onPress: () =>
+      navigation.navigate('Route', mySpot ? { mySpotId: mySpot.id } : { spotId: favorite.refId }),
   };
   // Of a published spot, only its groups are the user's to edit.
   return (

@@ -55,7 +55,10 @@ export function GroupChip({ groupId, onChange }: GroupChipProps): ReactElement {
                 onPress={closeAnd(() => onChange(group.id))}
               />
             ))}
-            <AddRow label={t('library.group.new')} onPress={closeAnd(() => navigation.navigate('GroupEdit'))} />
+            <AddRow
+              label={t('library.group.new')}
+              onPress={closeAnd(() => navigation.navigate('GroupEdit'))}
+            />
           </LibraryGate>
         </PickerSheet>
       )}

@@ -21,7 +21,10 @@ export function GroupRow({ group }: { group: FavoriteGroup }): ReactElement {
   const { showOnMap, plan, share, others, sheet } = useGroupActions(group, places);
   const { id, name } = group;
   const edit = (): void => navigation.navigate('GroupEdit', { id });
-  const details = [t('library.places', { count: places.length }), ...places.slice(0, NAMES_SHOWN).map((place) => place.name)];
+  const details = [
+    t('library.places', { count: places.length }),
+    ...places.slice(0, NAMES_SHOWN).map((place) => place.name),
+  ];
   return (
     <>
       <SwipeRow
@@ -30,7 +33,11 @@ export function GroupRow({ group }: { group: FavoriteGroup }): ReactElement {
         edit={edit}
         onDelete={() => deleteWithUndo({ groups: [id] }, name)}
         actions={[plan, share, ...others].filter((action) => action !== undefined)}
-        shortcut={showOnMap && <IconButton {...showOnMap} color="accent" label={t('library.group.showNamed', { name })} />}
+        shortcut={
+          showOnMap && (
+            <IconButton {...showOnMap} color="accent" label={t('library.group.showNamed', { name })} />
+          )
+        }
       >
         <Summary picture={<IconDisc icon="folder" fill={group.color} size={size.field} />} title={name}>
           <Text size="small" color="textSecondary" numberOfLines={1}>

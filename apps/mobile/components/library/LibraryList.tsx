@@ -15,7 +15,13 @@ interface LibraryListProps<Item> {
 }
 
 /** A tab of Favorites. Its rows are not recycled, since each holds the state of its swipe. */
-export function LibraryList<Item extends { id: string }>({ items, query, onSearch, empty, row }: LibraryListProps<Item>): ReactElement {
+export function LibraryList<Item extends { id: string }>({
+  items,
+  query,
+  onSearch,
+  empty,
+  row,
+}: LibraryListProps<Item>): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -28,7 +34,9 @@ export function LibraryList<Item extends { id: string }>({ items, query, onSearc
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ItemSeparatorComponent={Hairline}
-        ListEmptyComponent={query === '' ? <EmptyState {...empty} /> : <EmptyState icon="search" title={t('library.noMatch')} />}
+        ListEmptyComponent={
+          query === '' ? <EmptyState {...empty} /> : <EmptyState icon="search" title={t('library.noMatch')} />
+        }
         contentContainerStyle={styles.content}
       />
     </>

@@ -36,7 +36,12 @@ export function Memberships({ place }: { place: NewFavorite }): ReactElement {
         })}
         <Chip icon="add" label={t('library.group.new')} onPress={() => startGroupWith([place])} />
       </ChipField>
-      <Button kind="secondary" icon="trail-sign-outline" label={t('library.route.addTo')} onPress={() => setPickingRoute(true)} />
+      <Button
+        kind="secondary"
+        icon="trail-sign-outline"
+        label={t('library.route.addTo')}
+        onPress={() => setPickingRoute(true)}
+      />
       {pickingRoute && <RoutePicker place={place} onClose={() => setPickingRoute(false)} />}
     </>
   );

@@ -6,7 +6,13 @@ import { ChipField } from './ChipField';
 
 export const MODE_ICONS = { walk: 'walk', car: 'car' } as const;
 
-export function ModeChips({ value, onChange }: { value: TravelMode; onChange: (mode: TravelMode) => void }): ReactElement {
+export function ModeChips({
+  value,
+  onChange,
+}: {
+  value: TravelMode;
+  onChange: (mode: TravelMode) => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <ChipField label={t('library.route.mode')}>

@@ -25,7 +25,12 @@ export function MoreButton({ name, actions }: { name: string; actions: readonly 
   };
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" color="textSecondary" label={t('library.more', { name })} onPress={() => setOpen(true)} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        color="textSecondary"
+        label={t('library.more', { name })}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <PickerSheet title={name} onClose={() => setOpen(false)}>
           {actions.map((action) => (

@@ -38,7 +38,10 @@ export function MyRouteRow({ route: { id, name, mode, stopIds } }: { route: MyRo
         />
       }
     >
-      <Summary picture={<IconDisc icon={MODE_ICONS[mode]} fill={colors.accentFill} size={size.field} />} title={name}>
+      <Summary
+        picture={<IconDisc icon={MODE_ICONS[mode]} fill={colors.accentFill} size={size.field} />}
+        title={name}
+      >
         <Text size="small" color="textSecondary">
           {`${t(`library.route.${mode}`)} · ${t('library.route.stops', { count: stops.length })}`}
         </Text>

@@ -18,7 +18,15 @@ import { FavoritePicker } from './FavoritePicker';
 import { type Action, MoreButton } from './MoreButton';
 import { PlaceSummary } from './PlaceSummary';
 
-function OrderedRow({ place, number, actions }: { place: SavedPlace; number?: number; actions: Action[] }): ReactElement {
+function OrderedRow({
+  place,
+  number,
+  actions,
+}: {
+  place: SavedPlace;
+  number?: number;
+  actions: Action[];
+}): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const drag = useReorderableDrag();
@@ -31,7 +39,13 @@ function OrderedRow({ place, number, actions }: { place: SavedPlace; number?: nu
   return (
     <View style={{ backgroundColor: colors.card }}>
       <View style={styles.row}>
-        <Pressable aria-hidden tabIndex={-1} testID={`handle-${place.name}`} onPressIn={pickUp} style={[styles.handle, HANDLE_IN_BROWSER]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          testID={`handle-${place.name}`}
+          onPressIn={pickUp}
+          style={[styles.handle, HANDLE_IN_BROWSER]}
+        >
           <Icon name="reorder-three" size={24} color="outline" />
         </Pressable>
         {isAvailable(place) ? (
@@ -88,7 +102,11 @@ export function OrderedPlaces({ places, onChange, stops, above, below }: Ordered
         keyboardShouldPersistTaps="handled"
         onReorder={({ from, to }) => onChange(reorderItems(ids, from, to))}
         renderItem={({ item, index }) => (
-          <OrderedRow place={item} number={visited.indexOf(item) + 1 || undefined} actions={actionsAt(index)} />
+          <OrderedRow
+            place={item}
+            number={visited.indexOf(item) + 1 || undefined}
+            actions={actionsAt(index)}
+          />
         )}
         ListHeaderComponent={
           <>
@@ -108,12 +126,19 @@ export function OrderedPlaces({ places, onChange, stops, above, below }: Ordered
         }
         ListFooterComponent={
           <View style={styles.form}>
-            <Button kind="tinted" icon="add" label={t('library.addFavorites')} onPress={() => setPicking(true)} />
+            <Button
+              kind="tinted"
+              icon="add"
+              label={t('library.addFavorites')}
+              onPress={() => setPicking(true)}
+            />
             {below}
           </View>
         }
       />
-      {picking && <FavoritePicker ids={ids} stops={stops} onChange={onChange} onClose={() => setPicking(false)} />}
+      {picking && (
+        <FavoritePicker ids={ids} stops={stops} onChange={onChange} onClose={() => setPicking(false)} />
+      )}
     </>
   );
 }
@@ -123,7 +148,15 @@ const HANDLE_IN_BROWSER = IS_PREVIEW && ({ touchAction: 'none', cursor: 'grab' }
 
 const styles = StyleSheet.create({
   form: { padding: space.lg, gap: space.md },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   handle: { width: size.touch, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   main: { flex: 1 },

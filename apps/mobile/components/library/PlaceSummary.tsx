@@ -13,7 +13,9 @@ import { Summary } from './Summary';
 
 export function Thumbnail({ category, url }: { category?: Category; url?: string }): ReactElement {
   const look = category && CATEGORY_LOOKS[category];
-  return <Photo url={url} icon={look?.icon ?? 'eye-off-outline'} tint={look?.color} style={styles.thumbnail} />;
+  return (
+    <Photo url={url} icon={look?.icon ?? 'eye-off-outline'} tint={look?.color} style={styles.thumbnail} />
+  );
 }
 
 interface PlaceSummaryProps {
@@ -38,7 +40,11 @@ export function PlaceSummary({ place, groups = [], number }: PlaceSummaryProps):
       picture={<Thumbnail category={place.category} url={place.spot?.photos[0]} />}
       title={number === undefined ? place.name : `${number}. ${place.name}`}
     >
-      {place.mySpot ? <Tag icon="star" label={t('library.mySpot.label')} /> : <Tag label={t(`common.category.${place.category}`)} />}
+      {place.mySpot ? (
+        <Tag icon="star" label={t('library.mySpot.label')} />
+      ) : (
+        <Tag label={t(`spot.kind.${place.category}`)} />
+      )}
       {group && (
         <View style={styles.groups}>
           <Icon name="folder" size={12} tint={group.color} />
@@ -53,6 +59,12 @@ export function PlaceSummary({ place, groups = [], number }: PlaceSummaryProps):
 
 const styles = StyleSheet.create({
   thumbnail: { width: size.field, height: size.field, borderRadius: radius.md },
-  groups: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.xs },
+  groups: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.xs,
+  },
   groupNames: { flexShrink: 1 },
 });

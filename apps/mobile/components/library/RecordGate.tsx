@@ -24,7 +24,12 @@ interface RecordGateProps<Kind extends LibraryKind> {
 }
 
 /** Shows a record's screen once the library is read, or says that there is no such record. */
-export function RecordGate<Kind extends LibraryKind>({ kind, id: asked, title, children }: RecordGateProps<Kind>): ReactElement {
+export function RecordGate<Kind extends LibraryKind>({
+  kind,
+  id: asked,
+  title,
+  children,
+}: RecordGateProps<Kind>): ReactElement {
   const { t } = useTranslation();
   const [freshId] = useState(newId);
   const id = asked ?? freshId;
@@ -38,7 +43,11 @@ export function RecordGate<Kind extends LibraryKind>({ kind, id: asked, title, c
   return (
     <Screen title={title} layout="fill">
       <LibraryGate>
-        <EmptyState icon="help-circle-outline" title={t('library.notFound.title')} hint={t('library.notFound.hint')} />
+        <EmptyState
+          icon="help-circle-outline"
+          title={t('library.notFound.title')}
+          hint={t('library.notFound.hint')}
+        />
       </LibraryGate>
     </Screen>
   );

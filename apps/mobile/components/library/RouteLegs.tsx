@@ -69,7 +69,9 @@ export function RouteLegs({ stops, onOpen }: { stops: Stop[]; onOpen: (leg: numb
           <Row
             key={index}
             label={t('library.route.leg', { from: stops[index]!.name, to: stops[index + 1]!.name })}
-            detail={TRAVEL_MODES.map((mode) => `${t(`library.route.${mode}`)}: ${timeOf(leg[mode])}`).join(' · ')}
+            detail={TRAVEL_MODES.map((mode) => `${t(`library.route.${mode}`)}: ${timeOf(leg[mode])}`).join(
+              ' · ',
+            )}
             onPress={() => onOpen(index)}
           />
         ))}

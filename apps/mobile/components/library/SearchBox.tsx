@@ -5,7 +5,13 @@ import { Icon } from '@/components/Icon';
 import { FONTS, radius, size, space, typeScale } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
-export function SearchBox({ value, onChange }: { value: string; onChange: (text: string) => void }): ReactElement {
+export function SearchBox({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (text: string) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -28,6 +34,21 @@ export function SearchBox({ value, onChange }: { value: string; onChange: (text:
 }
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginHorizontal: space.lg, marginVertical: space.sm, paddingLeft: space.md, borderRadius: radius.md },
-  input: { flex: 1, minWidth: 0, minHeight: size.touch, fontFamily: FONTS.regular, fontSize: typeScale.large.fontSize, includeFontPadding: false },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: space.lg,
+    marginVertical: space.sm,
+    paddingLeft: space.md,
+    borderRadius: radius.md,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    fontFamily: FONTS.regular,
+    fontSize: typeScale.large.fontSize,
+    includeFontPadding: false,
+  },
 });

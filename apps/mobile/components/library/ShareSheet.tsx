@@ -16,9 +16,9 @@ import { showToast } from '@/utils/toast';
 export const SHARED_GROUP_PATH = 'shared-group';
 
 interface ShareSheetProps {
- group: Pick<FavoriteGroup, 'name' | 'color'>;
- places: readonly SavedPlace[];
- onClose: () => void;
+  group: Pick<FavoriteGroup, 'name' | 'color'>;
+  places: readonly SavedPlace[];
+  onClose: () => void;
 }
 
 export function ShareSheet({ group, places, onClose }: ShareSheetProps): ReactElement {
@@ -46,9 +46,21 @@ export function ShareSheet({ group, places, onClose }: ShareSheetProps): ReactEl
         ) : (
           <>
             <Text color="textSecondary">{t('library.share.about')}</Text>
-            {ownCount > 0 && <Banner icon="eye" tone="accent" text={t('library.share.own', { count: ownCount })} />}
-            <TextField readOnly selectTextOnFocus label={t('library.share.link')} value={url} error={failed ? t('library.share.failed') : undefined} />
-            <Button icon={hasShareSheet() ? 'share-outline' : 'copy-outline'} label={t(hasShareSheet() ? 'library.share.send' : 'library.share.copy')} onPress={send} />
+            {ownCount > 0 && (
+              <Banner icon="eye" tone="accent" text={t('library.share.own', { count: ownCount })} />
+            )}
+            <TextField
+              readOnly
+              selectTextOnFocus
+              label={t('library.share.link')}
+              value={url}
+              error={failed ? t('library.share.failed') : undefined}
+            />
+            <Button
+              icon={hasShareSheet() ? 'share-outline' : 'copy-outline'}
+              label={t(hasShareSheet() ? 'library.share.send' : 'library.share.copy')}
+              onPress={send}
+            />
           </>
         )}
       </View>

@@ -27,7 +27,14 @@ export function Summary({ picture, title, muted, children }: SummaryProps): Reac
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+  },
   texts: { flex: 1, gap: space.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
 });

@@ -23,14 +23,28 @@ interface SwipeRowProps {
 }
 
 /** A row that a swipe opens to edit or delete. Its "more" button offers the same with no swipe. */
-export function SwipeRow({ name, onPress, edit, onDelete, actions = [], shortcut, children }: SwipeRowProps): ReactElement {
+export function SwipeRow({
+  name,
+  onPress,
+  edit,
+  onDelete,
+  actions = [],
+  shortcut,
+  children,
+}: SwipeRowProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser the end of a swipe is also a click, which must not open the row.
   const [swiped, setSwiped] = useState(false);
-  const first: Action | undefined = typeof edit === 'function' ? { label: t('common.edit'), icon: 'create-outline', onPress: edit } : edit;
-  const remove: Action = { label: t('common.delete'), icon: 'trash-outline', danger: true, onPress: onDelete };
+  const first: Action | undefined =
+    typeof edit === 'function' ? { label: t('common.edit'), icon: 'create-outline', onPress: edit } : edit;
+  const remove: Action = {
+    label: t('common.delete'),
+    icon: 'trash-outline',
+    danger: true,
+    onPress: onDelete,
+  };
 
   const swipeButton = ({ label, icon, danger, onPress: act }: Action): ReactElement => (
     <Touchable
@@ -58,7 +72,9 @@ export function SwipeRow({ name, onPress, edit, onDelete, actions = [], shortcut
       onSwipeableOpenStartDrag={() => setSwiped(true)}
       onSwipeableClose={() => setSwiped(false)}
       renderRightActions={() => (
-        <View style={[styles.actions, { width: buttons.length * ACTION_WIDTH }]}>{swiped && buttons.map(swipeButton)}</View>
+        <View style={[styles.actions, { width: buttons.length * ACTION_WIDTH }]}>
+          {swiped && buttons.map(swipeButton)}
+        </View>
       )}
     >
       <View style={[styles.row, { backgroundColor: colors.card }]}>

@@ -1,4 +1,11 @@
-import { duplicateGroup, gpxFileName, isAvailable, isIncomplete, type SavedPlace, toGpx } from '@city-guide/core/library';
+import {
+  duplicateGroup,
+  gpxFileName,
+  isAvailable,
+  isIncomplete,
+  type SavedPlace,
+  toGpx,
+} from '@city-guide/core/library';
 import type { FavoriteGroup } from '@city-guide/core/wire';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
@@ -22,7 +29,10 @@ interface GroupActions {
 }
 
 /** What can be done with a group, from its row and from its form. */
-export function useGroupActions(group: Pick<FavoriteGroup, 'id' | 'name' | 'color'>, places: readonly SavedPlace[]): GroupActions {
+export function useGroupActions(
+  group: Pick<FavoriteGroup, 'id' | 'name' | 'color'>,
+  places: readonly SavedPlace[],
+): GroupActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [sharing, setSharing] = useState(false);
@@ -41,7 +51,9 @@ export function useGroupActions(group: Pick<FavoriteGroup, 'id' | 'name' | 'colo
   async function writeGpx(): Promise<void> {
     // A file with places silently missing would pass for the whole group.
     if (places.some(({ status }) => status === 'waiting')) return showRefusal(t('common.needsConnection'));
-    await exportGpx(gpxFileName(name), toGpx(name, available)).catch(() => showRefusal(t('library.group.gpxFailed')));
+    await exportGpx(gpxFileName(name), toGpx(name, available)).catch(() =>
+      showRefusal(t('library.group.gpxFailed')),
+    );
   }
 
   const copy: Action = { label: t('library.group.duplicate'), icon: 'copy-outline', onPress: duplicate };

@@ -14,7 +14,8 @@ export function toGpx(name: string, places: readonly (LatLng & { name: string })
     '<gpx version="1.1" creator="City Guide" xmlns="http://www.topografix.com/GPX/1/1">',
     `  <metadata>${nameElement(name)}</metadata>`,
     ...places.map(
-      (place) => `  <wpt lat="${place.lat.toFixed(6)}" lon="${place.lng.toFixed(6)}">${nameElement(place.name)}</wpt>`,
+      (place) =>
+        `  <wpt lat="${place.lat.toFixed(6)}" lon="${place.lng.toFixed(6)}">${nameElement(place.name)}</wpt>`,
     ),
     '</gpx>\n',
   ].join('\n');

@@ -5,5 +5,6 @@ export * from './limits';
 export * from './places';
 export * from './removal';
 export * from './routes';
+export * from './search';
 export * from './sharing';
 export * from './state';

@@ -47,7 +47,9 @@ export function encodeGroup(
     .filter(({ status }) => status !== 'gone')
     .map((place) => {
       const own = isAvailable(place) && place.mySpot;
-      return own ? [own.name, own.category, toDecimetre(own.lat), toDecimetre(own.lng)] : place.favorite.refId;
+      return own
+        ? [own.name, own.category, toDecimetre(own.lat), toDecimetre(own.lng)]
+        : place.favorite.refId;
     });
   const json = JSON.stringify([CODE_FORMAT, group.name, group.color, members]);
   const code = encodeUrlSafe(json) + checksum(json);
@@ -70,7 +72,9 @@ export function decodeGroup(code: string): SharedGroup | 'damaged' | 'oversized'
   const { data } = payloadSchema.safeParse(payload);
   if (!data || data[1].trim() === '') return 'damaged';
   const members = [...new Set(data[3])].map((member) =>
-    typeof member === 'string' ? member : { name: member[0], category: member[1], lat: member[2], lng: member[3] },
+    typeof member === 'string'
+      ? member
+      : { name: member[0], category: member[1], lat: member[2], lng: member[3] },
   );
   return { name: data[1], color: data[2], members };
 }
