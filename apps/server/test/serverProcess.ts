@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { PACKAGE_ROOT } from '../src/paths';
 import { databaseEnv, dropDatabase } from './testDatabase';
 
-export const CLI = join(PACKAGE_ROOT, 'dist', 'server', 'cli.mjs');
+export const CLI = join(PACKAGE_ROOT, 'bin', 'city-guide.cjs');
 
 export interface ServerProcess {
   url: string;

@@ -8,13 +8,16 @@ import { openServices } from '../src/services';
 import { databaseEnv, dropDatabase } from './testDatabase';
 
 /** The real server with the given endpoints (all by default), on a data folder of its own. */
-export async function startTestServer(routes?: Routes[], { cityDir = SAMPLE_CITY_DIR, env = {} } = {}) {
+export async function startTestServer(
+  routes?: Routes[],
+  { cityDir = SAMPLE_CITY_DIR, env = {}, say = (_line: string) => {} } = {},
+) {
   const dataDir = await mkdtemp(join(tmpdir(), 'city-guide-'));
   const services = await openServices({
     cityDir,
     dataDir,
     env: { RATE_LIMIT: 'off', ...(await databaseEnv(dataDir)), ...env },
-    say: () => {},
+    say,
   });
   const api = await buildApp(services, routes);
   const close = async () => {

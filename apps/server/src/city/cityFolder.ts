@@ -15,6 +15,8 @@ const cityFileSchema = citySchema
     seed: z.array(z.object({ file: z.string().min(1), category: categorySchema })).default([]),
     content: z.string().min(1).optional(),
   })
+  // A misspelt key would otherwise pass for one that was left out.
+  .strict()
   .refine(({ start, bounds }) => isWithin(start, bounds), {
     path: ['start'],
     error: 'Expected a point inside the bounds',
@@ -37,7 +39,7 @@ export async function readCityFolder(dir: string): Promise<CityFolder> {
   const parsed = cityFileSchema.safeParse(await readJson(file));
   if (!parsed.success) {
     const { path, message } = parsed.error.issues[0]!;
-    throw new CommandError(`Correct "${path.join('.') || 'the whole file'}" in ${file}. ${message}.`);
+    throw new CommandError(`Correct ${path.length > 0 ? `"${path.join('.')}" in ` : ''}${file}. ${message}.`);
   }
   const { osm, driveOn, spotsFromOsm, seed, content, id, ...city } = parsed.data;
   const folder = {

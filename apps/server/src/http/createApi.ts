@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -12,6 +11,7 @@ import {
 import type { Services } from '../services';
 import { readSettings } from '../settings';
 import type { Api } from './api';
+import { compressAnswers } from './compression';
 import { sendError, sendNotFound } from './errorHandler';
 import { loggerOptions, logRequest } from './logging';
 import { shedOverload } from './overload';
@@ -52,7 +52,7 @@ export async function createApi({ env, say }: Pick<Services, 'env' | 'say'>): Pr
   if (settings.RATE_LIMIT !== 'off')
     await api.register(rateLimit, { max: settings.RATE_LIMIT, timeWindow: '1 minute' });
   shedOverload(api, settings.MAX_REQUESTS);
-  await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await compressAnswers(api);
 
   await api.register(swagger, {
     openapi: {

@@ -1,10 +1,14 @@
-import { isIP } from 'node:net';
 import * as z from 'zod';
 
 const count = z.coerce.number().int().min(1);
-const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
-const isRange = (range: string): boolean =>
-  NAMED_RANGES.includes(range) || (isIP(range.replace(/\/\d{1,3}$/, '')) > 0 && !range.endsWith('/0'));
+const proxySchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'uniquelocal']),
+]);
+const isRange = (range: string): boolean => proxySchema.safeParse(range).success && !range.endsWith('/0');
 
 export const httpSettingsSchema = z.object({
   /** Requests a minute from one address. A carrier puts a whole crowd of phones behind one. */

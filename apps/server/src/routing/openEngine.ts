@@ -50,5 +50,7 @@ export async function openEngine(
 function queued(engine: Engine, atOnce: number, mostWaiting: number): Engine {
   const limit = pLimit(atOnce);
   return (action, request) =>
-    limit.pendingCount >= mostWaiting ? Promise.reject(overloaded()) : limit(() => engine(action, request));
+    limit.activeCount + limit.pendingCount >= atOnce + mostWaiting
+      ? Promise.reject(overloaded())
+      : limit(() => engine(action, request));
 }

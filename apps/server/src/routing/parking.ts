@@ -1,34 +1,25 @@
 import type { LatLng } from '@city-guide/core/geo';
 import { travelTimes } from './router';
-import { type Engine, isNoRoute } from './valhalla/engine';
+import { type Engine, noRoute } from './valhalla/engine';
 
-export interface ParkAndWalk {
+interface ParkAndWalk {
   from: LatLng;
   to: LatLng;
   stepFree?: boolean;
 }
 
-/** For each car park, the seconds to drive there and walk on, and Infinity where either cannot be done. */
-export async function parkAndWalkTimes(
+/** The car park with the least drive plus walk. Those that cannot be driven to or walked from are passed over. */
+export async function bestCarPark(
   engine: Engine,
-  trip: ParkAndWalk,
+  { from, to, stepFree }: ParkAndWalk,
   carParks: LatLng[],
-): Promise<number[]> {
-  if (carParks.length === 0) return [];
-  try {
-    const [[drives], walks] = await Promise.all([
-      travelTimes(engine, [trip.from], carParks, { mode: 'car' }),
-      travelTimes(engine, carParks, [trip.to], { mode: 'walk', stepFree: trip.stepFree }),
-    ]);
-    return drives!.map((drive, at) => drive + walks[at]![0]!);
-  } catch (error) {
-    if (!isNoRoute(error)) throw error;
-    // One car park far from any road fails the whole table, so halve the list until it stands alone.
-    if (carParks.length === 1) return [Infinity];
-    const half = carParks.length >> 1;
-    return [
-      ...(await parkAndWalkTimes(engine, trip, carParks.slice(0, half))),
-      ...(await parkAndWalkTimes(engine, trip, carParks.slice(half))),
-    ];
-  }
+): Promise<LatLng> {
+  const [[drives], walks] = await Promise.all([
+    travelTimes(engine, [from], carParks, { mode: 'car' }),
+    travelTimes(engine, carParks, [to], { mode: 'walk', stepFree }),
+  ]);
+  const seconds = drives!.map((drive, at) => drive + walks[at]![0]!);
+  const least = Math.min(...seconds);
+  if (least === Infinity) throw noRoute();
+  return carParks[seconds.indexOf(least)]!;
 }

@@ -1,7 +1,7 @@
 import { type LatLng, toLatLng } from '@city-guide/core/geo';
 import type { Route } from '@city-guide/core/wire';
 import { type Engine, noRoute } from './valhalla/engine';
-import { matrixRequest, routeRequest, type Travel, type Trip } from './valhalla/requests';
+import { locateRequest, matrixRequest, routeRequest, type Travel, type Trip } from './valhalla/requests';
 import { toRoute } from './valhalla/toRoute';
 
 const MOST_DETOURS = 6;
@@ -37,6 +37,17 @@ export async function travelTimes(
   targets: LatLng[],
   travel: Travel,
 ): Promise<number[][]> {
-  const answer = await engine('sources_to_targets', matrixRequest(sources, targets, travel));
-  return answer.sources_to_targets.map((row) => row.map(({ time }) => time ?? Infinity));
+  // One point far from any road makes Valhalla fail the whole table, or get its other rows wrong.
+  const points = [...new Set([...sources, ...targets])];
+  const located = await engine('locate', locateRequest(points, travel));
+  const nearRoad = new Set(points.filter((_, at) => located[at]?.edges?.length));
+  const [rows, columns] = [
+    sources.filter((point) => nearRoad.has(point)),
+    targets.filter((point) => nearRoad.has(point)),
+  ];
+  if (rows.length === 0 || columns.length === 0) throw noRoute();
+  const table = (await engine('sources_to_targets', matrixRequest(rows, columns, travel))).sources_to_targets;
+  return sources.map((source) =>
+    targets.map((target) => table[rows.indexOf(source)]?.[columns.indexOf(target)]?.time ?? Infinity),
+  );
 }

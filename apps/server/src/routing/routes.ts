@@ -10,7 +10,7 @@ import * as z from 'zod';
 import type { Routes } from '../http/api';
 import { decimalParam, positionParam, positionsParam, requireInCity } from '../http/position';
 import { openEngine } from './openEngine';
-import { parkAndWalkTimes } from './parking';
+import { bestCarPark } from './parking';
 import { findRoute, travelTimes } from './router';
 import { quickestOrder } from './stopOrder';
 import { noRoute } from './valhalla/engine';
@@ -32,6 +32,8 @@ export const routingRoutes: Routes = async (api, services) => {
   api.get(
     '/route',
     {
+      // Checking each coordinate of our own answer would take a tenth as long as finding the route.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         summary: 'A route on foot or by car, with its steps',
         querystring: z.object({
@@ -80,10 +82,7 @@ export const routingRoutes: Routes = async (api, services) => {
     async ({ query: { candidates, ...trip } }) => {
       requireInCity(city, trip.from, trip.to);
       const inCity = candidates.filter((carPark) => isWithin(carPark, city.bounds));
-      const seconds = await parkAndWalkTimes(engine, trip, inCity);
-      const least = Math.min(...seconds);
-      if (least === Infinity) throw noRoute();
-      return { index: candidates.indexOf(inCity[seconds.indexOf(least)]!) };
+      return { index: candidates.indexOf(await bestCarPark(engine, trip, inCity)) };
     },
   );
 };

@@ -29,7 +29,7 @@ export function valhallaConfig(graphDir: string): Record<string, object> {
       shortcuts: true,
     },
     loki: {
-      actions: ['route', 'sources_to_targets'],
+      actions: ['route', 'locate', 'sources_to_targets'],
       use_connectivity: false,
       service_defaults: {
         radius: 0,
@@ -44,13 +44,15 @@ export function valhallaConfig(graphDir: string): Record<string, object> {
       },
     },
     thor: {
-      source_to_target_algorithm: 'select_optimal',
+      // The other algorithm searches from every point at once, which takes hundreds of megabytes.
+      source_to_target_algorithm: 'timedistancematrix',
       max_reserved_labels_count_astar: RESERVED_LABELS,
       max_reserved_labels_count_bidir_astar: RESERVED_LABELS,
       max_reserved_labels_count_dijkstras: RESERVED_LABELS,
       max_reserved_labels_count_bidir_dijkstras: RESERVED_LABELS / 10,
       costmatrix: { hierarchy_limits: hierarchyLimits(20_000) },
-      bidirectional_astar: { hierarchy_limits: hierarchyLimits(20_000) },
+      // Seconds to search on after the first path is found. The usual 420 covers most of a town, and finds nothing better.
+      bidirectional_astar: { threshold_delta: 150, hierarchy_limits: hierarchyLimits(20_000) },
       unidirectional_astar: { hierarchy_limits: hierarchyLimits(100_000) },
     },
     meili: {

@@ -24,6 +24,7 @@ export interface ValhallaLeg {
 /** The parts of Valhalla's answers that we read, by the name of the action in its HTTP API. */
 export interface Answers {
   route: { trip: { legs: [ValhallaLeg] } };
+  locate: { edges: object[] | null }[];
   sources_to_targets: { sources_to_targets: { time: number | null }[][] };
 }
 

@@ -32,12 +32,12 @@ export async function openActor(services: Pick<Services, 'folder' | 'dataDir' | 
   return actor;
 }
 
+const METHODS = { route: 'route', locate: 'locate', sources_to_targets: 'matrix' } as const;
+
 export function localEngine(actor: Actor): Engine {
   return async (action, request) => {
     try {
-      return (await (action === 'route'
-        ? actor.route(request)
-        : actor.matrix(request))) as Answers[typeof action];
+      return (await actor[METHODS[action]](request)) as Answers[typeof action];
     } catch (error) {
       throw errorForCode((error as { code?: number }).code);
     }

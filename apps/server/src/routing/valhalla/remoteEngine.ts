@@ -12,12 +12,12 @@ export function remoteEngine(address: string): Engine {
       throw routerUnavailable();
     });
     if (!ok || !(ANSWER_KEYS[action] in body)) throw errorForCode(body.error_code);
-    return body as Answers[typeof action];
+    return body as unknown as Answers[typeof action];
   };
 }
 
 /** Tells Valhalla's answer from that of something else at its address. */
-const ANSWER_KEYS = { route: 'trip', sources_to_targets: 'sources_to_targets' };
+const ANSWER_KEYS = { route: 'trip', locate: 'length', sources_to_targets: 'sources_to_targets' };
 
 async function post(url: URL, request: object): Promise<{ ok: boolean; body: Record<string, unknown> }> {
   const response = await fetch(url, {
@@ -26,5 +26,5 @@ async function post(url: URL, request: object): Promise<{ ok: boolean; body: Rec
     body: JSON.stringify(request),
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });
-  return { ok: response.ok, body: { ...((await response.json()) as object) } };
+  return { ok: response.ok, body: Object(await response.json()) as Record<string, unknown> };
 }

@@ -45,9 +45,17 @@ function origin({ from, mode, heading }: Trip): object {
   return { ...at(from), ...(mode === 'car' ? ANY_ROAD : ANY_WAY), heading: Math.round(heading) % 360 };
 }
 
+/** A drive is over on any road within the radius, and goes round no block to get a few metres closer. */
+const destination = (point: LatLng, mode: TravelMode): object => ({
+  ...stop(point, mode),
+  ...(mode === 'car' && { rank_candidates: false }),
+});
+
+/** In town, a long way round by main roads saves less than their speed limits promise. */
+const DRIVING = { use_tolls: 0, use_highways: 0, use_ferry: 0, use_distance: 0.5 };
+
 function costing({ mode, stepFree }: Travel): object {
-  if (mode === 'car')
-    return { costing: 'auto', costing_options: { auto: { use_tolls: 0, use_highways: 0, use_ferry: 0 } } };
+  if (mode === 'car') return { costing: 'auto', costing_options: { auto: DRIVING } };
   const pedestrian = {
     type: stepFree ? 'wheelchair' : 'foot',
     walking_speed: WALKING_KMH,
@@ -59,7 +67,7 @@ function costing({ mode, stepFree }: Travel): object {
 
 export function routeRequest(trip: Trip, avoid: LatLng[] = []): object {
   return {
-    locations: [origin(trip), stop(trip.to, trip.mode)],
+    locations: [origin(trip), destination(trip.to, trip.mode)],
     ...costing(trip),
     ...(avoid.length > 0 && { exclude_locations: avoid.map(at) }),
     // Only Valhalla's own sentences say whether an unnamed path is a crossing.
@@ -68,10 +76,14 @@ export function routeRequest(trip: Trip, avoid: LatLng[] = []): object {
   };
 }
 
+export function locateRequest(points: LatLng[], travel: Travel): object {
+  return { locations: points.map((point) => stop(point, travel.mode)), ...costing(travel) };
+}
+
 export function matrixRequest(sources: LatLng[], targets: LatLng[], travel: Travel): object {
   return {
     sources: sources.map((point) => stop(point, travel.mode)),
-    targets: targets.map((point) => stop(point, travel.mode)),
+    targets: targets.map((point) => destination(point, travel.mode)),
     ...costing(travel),
   };
 }
