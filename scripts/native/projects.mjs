@@ -30,18 +30,23 @@ const listing = (dir) =>
 /** @type {(a: string[], b: string[]) => boolean} */
 const sameSet = (a, b) => isDeepStrictEqual(new Set(a), new Set(b));
 
+/** @type {(cwd: string, ...args: string[]) => string} */
+function expo(cwd, ...args) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  return execFileSync(process.execPath, [join(MODULES, 'expo/bin/cli'), ...args], {
+    cwd,
+    env,
+    encoding: 'utf8',
+  });
+}
+
 /** @param {string} dir */
 function prebuild(dir) {
   for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins'])
     cpSync(join(APP, name), join(dir, name), { recursive: true });
   symlinkSync(MODULES, join(dir, 'node_modules'), 'junction');
   console.error('Generating the native projects…');
-  const args = ['prebuild', '--no-install', '--template', join(MODULES, 'expo/template.tgz')];
-  execFileSync(process.execPath, [join(MODULES, 'expo/bin/cli'), ...args], {
-    cwd: dir,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: ['ignore', 2, 2],
-  });
+  expo(dir, 'prebuild', '--no-install', '--template', join(MODULES, 'expo/template.tgz'));
 }
 
 /**
@@ -119,6 +124,7 @@ function checkIos(app, basemap) {
 export function checkProjects(scratch) {
   const dir = join(scratch, 'app');
   prebuild(dir);
+  const { extra } = JSON.parse(expo(dir, 'config', '--type', 'public', '--json'));
   const basemap = listing(join(process.env.CITY_BUNDLE ?? '', 'basemap'));
   /** @param {string[]} path */
   const bundled = (...path) => basemap.some((file) => file.startsWith(join(...path)));
@@ -126,6 +132,10 @@ export function checkProjects(scratch) {
     [
       'the bundle has street-level tiles and Latin glyphs',
       bundled('tiles', '14') && bundled('glyphs', 'NotoSans', '0-255.pbf'),
+    ],
+    [
+      "the app's config carries the dated shelters",
+      extra.bundledContent?.spots.length > 0 && extra.bundledContent.syncedAt > 0,
     ],
     ...checkAndroid(join(dir, 'android/app/src/main'), basemap),
     ...checkIos(join(dir, 'ios/CityGuide'), basemap),
