@@ -18,6 +18,7 @@ export async function startNew(page: Page, list: string) {
   await openMenu(page, list);
   await expect(page.locator('#react-admin-title')).toContainText(list);
   await page.getByRole('link', { name: 'Create' }).click();
+  await expect(button(page, 'Save')).toBeVisible();
 }
 
 export async function choose(page: Page, label: string, option: string) {
