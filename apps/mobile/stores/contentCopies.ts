@@ -1,4 +1,4 @@
-import { type Content, sheltersOnly } from '@city-guide/core/content';
+import { type Content, sheltersOnly, withSheltersOf } from '@city-guide/core/content';
 import * as z from 'zod';
 import { bundledContent } from '@/utils/bundledContent';
 import { type FileArea, readFile, writeFile } from '@/utils/files';
@@ -7,6 +7,10 @@ import { createPreferences } from './createPreferences';
 
 /** Records were checked when they arrived, so a copy is trusted as long as this version matches. */
 const COPY_FORMAT = 1;
+
+/** One name for whichever city was synced last, so that finding it depends on no other storage. */
+const SHELTERS_FILE = 'shelters.json';
+const cityFile = (cityId: string): string => `${encodeURIComponent(cityId)}.json`;
 
 export interface DatedContent {
   content: Content;
@@ -25,12 +29,10 @@ interface StoredCopy extends DatedContent {
   writtenAt: string;
 }
 
-const fileName = (cityId: string): string => `${encodeURIComponent(cityId)}.json`;
-
-async function readCopy(area: FileArea): Promise<DatedContent | null> {
-  const { cityId, cursor, syncedAt } = useLastSync.getState();
+async function readCopy(area: FileArea, name: string): Promise<DatedContent | null> {
+  const { cursor, syncedAt } = useLastSync.getState();
   try {
-    const stored = JSON.parse((await readFile(area, fileName(cityId))) ?? 'null') as StoredCopy | null;
+    const stored = JSON.parse((await readFile(area, name)) ?? 'null') as StoredCopy | null;
     if (stored?.format !== COPY_FORMAT) return null;
     return {
       content: stored.content,
@@ -44,21 +46,32 @@ async function readCopy(area: FileArea): Promise<DatedContent | null> {
 
 /** The fullest copy on the device: everything, or else the shelters of the last sync or of the build. */
 export async function readBestCopy(): Promise<DatedContent | null> {
-  const stored = (await readCopy('cache')) ?? (await readCopy('kept'));
+  const shelters = await readCopy('kept', SHELTERS_FILE);
+  const all = await readCopy('cache', cityFile(shelters?.content.city.id ?? useLastSync.getState().cityId));
+  // A full disk may have taken the small file and refused the large one.
+  if (all && shelters && shelters.syncedAt > all.syncedAt)
+    return { ...all, content: withSheltersOf(all.content, shelters.content) };
   return (
-    stored ?? (bundledContent && { content: sheltersOnly(bundledContent), syncedAt: bundledContent.syncedAt })
+    all ??
+    shelters ??
+    (bundledContent && { content: sheltersOnly(bundledContent), syncedAt: bundledContent.syncedAt })
   );
 }
 
-/** The shelters go first and to their own file, which outlasts a full or cleared cache. */
-export async function writeCopies({ content, syncedAt }: DatedContent): Promise<void> {
-  for (const [area, part] of [
-    ['kept', sheltersOnly(content)],
-    ['cache', content],
-  ] as const) {
+/** The shelters go first and to their own file, which outlasts a full or cleared cache. Says whether both were written. */
+export async function writeCopies({ content, syncedAt }: DatedContent): Promise<boolean> {
+  const write = async (area: FileArea, name: string, part: Content): Promise<boolean> => {
     const copy: StoredCopy = { format: COPY_FORMAT, writtenAt: content.cursor, content: part, syncedAt };
-    await writeFile(area, fileName(content.city.id), JSON.stringify(copy)).catch(reportError);
-  }
+    try {
+      await writeFile(area, name, JSON.stringify(copy));
+      return true;
+    } catch (error) {
+      reportError(error);
+      return false;
+    }
+  };
+  const kept = await write('kept', SHELTERS_FILE, sheltersOnly(content));
+  return (await write('cache', cityFile(content.city.id), content)) && kept;
 }
 
 export function noteSync({ content, syncedAt }: DatedContent): void {

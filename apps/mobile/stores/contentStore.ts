@@ -16,6 +16,8 @@ interface ContentState {
   /** Null until there is a copy. With no `cursor`, it holds only the shelters. */
   content: Content | null;
   syncedAt: number | null;
+  /** Whether the device lacks the latest changes, as after a failed write. The next sync writes again. */
+  unsaved: boolean;
   /** How the latest sync went. */
   server: 'unknown' | 'reached' | 'slow' | 'away';
   restoring: Promise<void> | null;
@@ -25,6 +27,7 @@ interface ContentState {
 export const useContent = create<ContentState>(() => ({
   content: null,
   syncedAt: null,
+  unsaved: false,
   server: 'unknown',
   restoring: null,
   syncing: null,
@@ -51,7 +54,8 @@ async function fetchChanges(): Promise<void> {
     noteServerTime(feed.serverTime);
     const copy = { content: applyFeed(base, feed), syncedAt: Date.parse(feed.serverTime) };
     useContent.setState({ ...copy, server: 'reached' });
-    if (copy.content !== base) await writeCopies(copy);
+    if (copy.content !== base || useContent.getState().unsaved)
+      useContent.setState({ unsaved: !(await writeCopies(copy)) });
     noteSync(copy);
   } catch (error) {
     clearTimeout(slow);

@@ -95,5 +95,5 @@ function Hint({ text }: { text: string }): ReactElement {
 
 const styles = StyleSheet.create({
   pin: { width: space.xxl, height: space.xxl, marginVertical: -space.xs, marginLeft: -space.xs },
-  hint: { paddingHorizontal: space.lg },
+  hint: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

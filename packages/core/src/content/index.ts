@@ -78,6 +78,13 @@ export function applyFeed(held: Content | null, feed: ContentFeed): Content {
   return base && parts.every((part) => base[part] === next[part]) ? base : next;
 }
 
+/** The copy with its shelters replaced by those of a later one. Its cursor stays, so the next sync repeats them. */
+export function withSheltersOf(content: Content, later: Pick<Content, 'spots'>): Content {
+  const ids = new Set(later.spots.map(({ id }) => id));
+  const others = content.spots.filter(({ id, category }) => category !== 'shelter' && !ids.has(id));
+  return { ...content, spots: [...others, ...later.spots] };
+}
+
 /** Only the city and its shelters. It has no cursor, so the next sync fetches everything. */
 export function sheltersOnly({ city, spots }: Pick<Content, 'city' | 'spots'>): Content {
   const shelters = spots.filter((spot) => spot.category === 'shelter');

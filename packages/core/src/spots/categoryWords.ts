@@ -3,7 +3,7 @@ import { foldText, shortenSounds } from './fold';
 import type { Spellings } from './spellings';
 
 /** What people call each category, in either language. */
-const WORDS: Record<Category, string> = {
+export const CATEGORY_WORDS: Record<Category, string> = {
   event: 'イベント 催し もよおし events',
   shop: 'お店 店 店舗 おみせ みせ 買い物 かいもの ショップ shops shopping stores',
   sightseeing: '観光 観光地 観光スポット かんこう 名所 めいしょ sightseeing sights tourist attractions',
@@ -14,7 +14,7 @@ const WORDS: Record<Category, string> = {
   trial_zone: '堤防社会実験 社会実験 ていぼう しゃかいじっけん embankment trial',
 };
 
-const FOLDED = Object.entries(WORDS).map(([category, words]) => {
+const FOLDED = Object.entries(CATEGORY_WORDS).map(([category, words]) => {
   const text = foldText(` ${words}`);
   return { category: category as Category, text, sounds: shortenSounds(text) };
 });

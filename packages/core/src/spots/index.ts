@@ -1,3 +1,4 @@
+export { CATEGORY_WORDS } from './categoryWords';
 export * from './events';
 export * from './filter';
 export { foldText } from './fold';

@@ -38,6 +38,8 @@ export function countByCategory(places: readonly Place[]): Partial<Record<Catego
 
 /** The first number in a phone field as people write it, ready for a `tel:` link. Null if it has none. */
 export function dialable(phone: string): string | null {
-  const [number] = /\+?\d(?:[-‐-―−ー.() ]{0,3}\d){2,}/.exec(phone.normalize('NFKC')) ?? [];
+  // A bracket with more than digits in it is a remark, such as the hours to call.
+  const plain = phone.normalize('NFKC').replace(/\(\d*[^\d)][^)]*\)/g, ';');
+  const [number] = /\+?\d(?:[-‐-―−ー.() ]{0,3}\d){2,}/.exec(plain) ?? [];
   return number?.replace(/[^+\d]/g, '') ?? null;
 }

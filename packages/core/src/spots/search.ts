@@ -1,5 +1,6 @@
 import type { Category } from '../wire';
 import { categoriesCalled } from './categoryWords';
+import { type Column, mark, markWordStarts, markWholeFields, toColumn } from './column';
 import { foldText, shortenSounds } from './fold';
 import type { Order } from './order';
 import { isSpot, parkingRole, type Place } from './place';
@@ -12,19 +13,6 @@ const SCORE = { detail: 1, nearName: 2, name: 3, wholeName: 32 };
 const MOST_WORDS = 10;
 const MOST_QUERY_LENGTH = 100;
 const MOST_RECENT = 8;
-
-/** The folded text of every place in one string, so that a scan is a few native calls and not one a place. */
-interface Column {
-  text: string;
-  /** Where each place's part ends. */
-  ends: number[];
-}
-
-function toColumn(text: string): Column {
-  const ends: number[] = [];
-  for (let at = text.indexOf('\0'); at >= 0; at = text.indexOf('\0', at + 1)) ends.push(at);
-  return { text, ends };
-}
 
 /** Japanese is written with or without spaces at will, so only those between Latin words count. */
 const foldFields = (text: string): string => foldText(text).replace(/ +(?=[^ -~])|([^ -~]) +/g, '$1');
@@ -55,25 +43,10 @@ function buildIndex(places: readonly Place[]): SearchIndex {
   });
   return {
     names: toColumn(names),
-    sounds: toColumn(shortenSounds(names)),
+    sounds: toColumn(shortenSounds(names.replace(/[^ぁ-ゖー\0]+/g, '\t'))),
     details: toColumn(foldFields(places.map(detailsOf).join(''))),
     members,
   };
-}
-
-const [LETTER_A, LETTER_Z] = [0x61, 0x7a];
-
-/** Raises the score of each place that holds the needle. "art" inside "Department" scores no more than `nearName`. */
-function mark({ text, ends }: Column, needle: string, score: number, scores: Scores): void {
-  const wantsWordStart = score > SCORE.nearName && /^[a-z]/.test(needle);
-  let place = 0;
-  for (let at = text.indexOf(needle); at >= 0;) {
-    while (ends[place]! < at) place++;
-    const before = wantsWordStart ? text.charCodeAt(at - 1) : 0;
-    const earned = before >= LETTER_A && before <= LETTER_Z ? SCORE.nearName : score;
-    if (scores[place]! < earned) scores[place] = earned;
-    at = text.indexOf(needle, earned === score ? ends[place] : at + 1);
-  }
 }
 
 function scoreWord(index: SearchIndex, word: string): Scores {
@@ -86,14 +59,18 @@ function scoreWord(index: SearchIndex, word: string): Scores {
   for (const sound of spellings.sounds) mark(index.sounds, sound, SCORE.nearName, scores);
   for (const spelling of spellings.exact) {
     mark(index.details, spelling, SCORE.detail, scores);
-    mark(index.names, spelling, SCORE.name, scores);
+    // "art" inside "Department" is a poorer match than "Art Hall".
+    if (/^[a-z]/.test(spelling)) markWordStarts(index.names, spelling, SCORE.name, SCORE.nearName, scores);
+    else mark(index.names, spelling, SCORE.name, scores);
   }
   return scores;
 }
 
-function requireBoth(total: Scores, next: Scores): Scores {
-  for (let at = 0; at < total.length; at++) total[at] = total[at] && next[at] ? total[at]! + next[at]! : 0;
-  return total;
+function requireBoth(first: Scores, second: Scores): Scores {
+  const both = new Uint8Array(first.length);
+  for (let at = 0, count = first.length; at < count; at++)
+    if (second[at] && first[at]) both[at] = first[at]! + second[at]!;
+  return both;
 }
 
 function wordsOf(query: string): string[] {
@@ -112,13 +89,16 @@ export interface Search {
 
 export function createSearch(places: readonly Place[]): Search {
   let built: SearchIndex | undefined;
+  /** A keystroke changes one word, so the others' scores are kept. */
+  let lastWords = new Map<string, Scores>();
   const prepare = (): SearchIndex => (built ??= buildIndex(places));
   const score = (query: string): Scores | null => {
     const words = wordsOf(query);
     if (words.length === 0) return null;
     const index = prepare();
-    const scores = words.map((word) => scoreWord(index, word)).reduce(requireBoth);
-    mark(index.names, `\t${foldFields(words.join(' '))}\t`, SCORE.wholeName, scores);
+    lastWords = new Map(words.map((word) => [word, lastWords.get(word) ?? scoreWord(index, word)]));
+    const scores = [...lastWords.values()].reduce(requireBoth).slice();
+    markWholeFields(index.names, foldFields(words.join(' ')), SCORE.wholeName, scores);
     return scores;
   };
   return { prepare, score };

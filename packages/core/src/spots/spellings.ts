@@ -5,14 +5,15 @@ import { shortenSounds } from './fold';
 export interface Spellings {
   /** The word itself, and the same in kana or romaji. */
   exact: string[];
-  /** Kana without long vowels, to look for in text shortened alike. Unfinished romaji is finished each way. */
+  /** Kana without long vowels, to look for in text shortened alike. Romaji may stop in mid-syllable. */
   sounds: string[];
 }
 
 const ROMAJI = /^[a-z]+$/;
 const KANA = /^[ぁ-ゖー]+$/;
 const ENDINGS = ['a', 'i', 'u', 'e', 'o', 'hi'];
-const UNFINISHED = /[^aiueo]$/;
+/** The consonants of a syllable that is still being typed. */
+const UNFINISHED = /(?:([kstpgdfc])(?=\1)|n|m(?=[bp])|t(?=c))?(?:[sc]h|ts|[kgnhbpmr]y|[^aiueo])$/;
 const unique = (words: string[]): string[] => [...new Set(words)];
 
 /** "shimbashi" is しんばし, and "honya" may be ほんや. */
@@ -23,10 +24,22 @@ function inKana(romaji: string): string[] {
     .filter((kana) => KANA.test(kana));
 }
 
+/** Kana that begin any word which the romaji may become. One kana says too little, so each next one is tried. */
+function beginnings(word: string): string[] {
+  const tail = UNFINISHED.exec(word)?.[0];
+  if (!tail || tail === word) return [];
+  const stems = inKana(word.slice(0, -tail.length)).map(shortenSounds);
+  const [stem] = stems;
+  if (stem?.length !== 1) return stems;
+  const unseen = tail.length > 1 ? [] : [stem + (tail === 'm' ? 'ん' : 'っ')];
+  return [...unseen, ...ENDINGS.flatMap((ending) => inKana(word + ending))];
+}
+
 function ofRomaji(word: string): Spellings {
   const whole = inKana(word);
-  const finished = UNFINISHED.test(word) ? ENDINGS.flatMap((ending) => inKana(word + ending)) : [];
-  const sounds = unique([...whole, ...finished].map(shortenSounds));
+  // One kana is in most readings, so it ranks below the letters themselves.
+  if (whole[0]?.length === 1) return { exact: [word], sounds: whole };
+  const sounds = unique([...whole, ...beginnings(word)].map(shortenSounds));
   return { exact: [word, ...whole], sounds: sounds.filter((sound) => sound.length >= 2) };
 }
 
