@@ -43,7 +43,7 @@ export function Photo({
         <Image
           source={{ uri: toAbsoluteUrl(url) }}
           recyclingKey={url}
-          alt={label}
+          accessibilityLabel={label}
           accessible={label !== ''}
           contentFit={fit}
           cachePolicy="memory-disk"

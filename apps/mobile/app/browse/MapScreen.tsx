@@ -7,16 +7,17 @@ import { FilterChips } from '@/components/browse/FilterChips';
 import { ListSheet } from '@/components/browse/ListSheet';
 import { SearchBar } from '@/components/browse/SearchBar';
 import { HANDLE_HEIGHT } from '@/components/browse/SheetHandle';
+import { KeepLaidOut } from '@/components/KeepLaidOut';
 import { size, space } from '@/constants/theme';
 import { useBrowseResults } from '@/hooks/useBrowseResults';
 import { useMapRequest } from '@/hooks/useMapRequest';
 import { useSteadyOrigin } from '@/hooks/useSteadyOrigin';
 import { type MapRequest, useBrowse } from '@/stores/browseStore';
 
-/** A view's height, from a guess until it is laid out. The preview gives a covered screen no height, which is ignored. */
+/** A view's height, from a guess until it is laid out. */
 function useHeight(guess: number): [height: number, onLayout: (event: LayoutChangeEvent) => void] {
   const [height, setHeight] = useState<number>();
-  return [height ?? guess, ({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)];
+  return [height ?? guess, ({ nativeEvent: { layout } }) => setHeight(layout.height)];
 }
 
 export function MapScreen({ route }: StaticScreenProps<MapRequest | undefined>): ReactElement {
@@ -35,6 +36,7 @@ export function MapScreen({ route }: StaticScreenProps<MapRequest | undefined>):
 
   return (
     <View style={styles.screen} onLayout={measureScreen}>
+      <KeepLaidOut />
       <View style={[styles.bars, { paddingTop }]} onLayout={measureBars}>
         <SearchBar />
         <FilterChips />
