@@ -152,6 +152,20 @@ test('the sheet drags to a peek and to full, a row is shown on the map, and an a
   await expect(row(page, 'Yumenagi Castle')).toBeVisible();
 });
 
+test('Home’s search opens a full list with the field ready, and a search returns to the map', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await button(page, 'Find a place').click();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await expect.poll(async () => (await page.getByTestId('sheet-handle').boundingBox())!.y).toBeLessThan(150);
+  await page.keyboard.type('lighthouse\n');
+  await expect
+    .poll(async () => (await page.getByTestId('sheet-handle').boundingBox())!.y)
+    .toBeGreaterThan(350);
+  await expect.poll(async () => (await drawn(page, 'pin-image')).map(({ id }) => id)).toContain('lighthouse');
+});
+
 test('a link opens a spot from a cold start, and a broken photo gives way to the placeholder', async ({
   page,
 }) => {

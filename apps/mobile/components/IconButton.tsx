@@ -27,7 +27,11 @@ export function IconButton({
     <Touchable
       aria-label={label}
       {...props}
-      style={[styles.button, floating && [shadow, { backgroundColor: colors.card }], style]}
+      style={[
+        styles.button,
+        floating && [styles.floating, { backgroundColor: colors.card, borderColor: colors.border }],
+        style,
+      ]}
     >
       <Icon name={icon} size={22} color={color} />
     </Touchable>
@@ -42,4 +46,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  floating: { ...shadow, borderWidth: StyleSheet.hairlineWidth },
 });

@@ -10,7 +10,8 @@ import {
   type Remedy,
 } from '@city-guide/core/spots';
 import { useEffect, useMemo } from 'react';
-import { useBrowse } from '@/stores/browseStore';
+import { choose, useBrowse } from '@/stores/browseStore';
+import { useLibraryStatus } from '@/stores/libraryStore';
 import { useCouponSpotIds } from './useCouponSpotIds';
 import { useFormat } from './useFormat';
 import { useGroupPlaces, useMySpots } from './useLibraryPlaces';
@@ -39,6 +40,8 @@ export function useBrowseResults(origin: LatLng | null): BrowseResults {
   const spots = useVisibleSpots();
   const mySpots = useMySpots();
   const group = useGroupPlaces(choices.group) ?? undefined;
+  const groupGone = useLibraryStatus() === 'ready' && choices.group !== undefined && !group;
+  useEffect(() => void (groupGone && choose({ group: undefined })), [groupGone]);
   const couponIds = useCouponSpotIds();
   const coupons = choices.coupons ? couponIds : undefined;
 

@@ -109,6 +109,24 @@ test('a row is shown on the map, and a cluster zooms in', async () => {
   expect([await isInView(away(3000)), await isInView(away(0))]).toEqual([true, false]);
 });
 
+test('"Current location" follows the user from street level, until the map is moved', async () => {
+  await launchApp('map');
+  await panMap(away(3000), 11);
+  await tap('Current location');
+  await moveTo(away(-2000));
+  expect([await isInView(away(-2000)), (await mapCamera()).zoom]).toEqual([true, 15]);
+  await panMap(away(3000));
+  await moveTo(away(-2100));
+  expect(await isInView(away(3000))).toBe(true);
+});
+
+test('a group that no longer exists is left, and hides nothing', async () => {
+  await launchApp('map?groupId=gone');
+  expect(rowNames()).toEqual(BY_DISTANCE);
+  await pickChip('Sightseeing');
+  expect(await isInView(away(3000))).toBe(true);
+});
+
 test('pins on the same point can all be reached', async () => {
   server.publish({ spots: [aSpot('Upstairs', away(-120))] });
   await launchApp('map');

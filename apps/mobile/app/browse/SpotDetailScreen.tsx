@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { FavoriteButton } from '@/components/library/FavoriteButton';
 import { SpotLibrarySection } from '@/components/library/SpotLibrarySection';
 import { SpotCoupons } from '@/components/notices/SpotCoupons';
-import { RoutePreview } from '@/components/route/RoutePreview';
 import { Screen } from '@/components/Screen';
 import { Gallery } from '@/components/spots/Gallery';
 import { MissingSpot } from '@/components/spots/MissingSpot';
@@ -55,7 +54,6 @@ export function SpotDetailScreen({ route }: StaticScreenProps<{ id: string }>): 
     >
       <Gallery spot={spot} />
       <SpotHeading spot={spot} />
-      <RoutePreview spot={spot} />
       {spot.category === 'shelter' && <ShelterHazards spot={spot} />}
       <SpotCoupons spot={spot} />
       <SpotFacts spot={spot} />

@@ -1,4 +1,5 @@
 import { isWithin, type LatLng } from '@city-guide/core/geo';
+import { ZOOMS } from '@city-guide/core/map';
 import { inPinOrder, isSpot, parkingRole, placeName, pointsToFrame } from '@city-guide/core/spots';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
@@ -11,8 +12,6 @@ import { clearSelection, noteUserMove, searchArea, selectPin, useBrowse } from '
 import { useLocation } from '@/stores/locationStore';
 import { haptic } from '@/utils/haptics';
 import { MapControls } from './MapControls';
-
-const SPOT_ZOOM = 16.5;
 
 interface BrowseMapProps {
   results: BrowseResults;
@@ -89,11 +88,17 @@ function useAim(
   const bounds = useCity()?.bounds;
   const { aim, selectedId, choices, sheet } = useBrowse();
   const followed = useLocation(({ position }) => (aim === 'user' ? position : null));
-  const zoom = Math.max(view?.zoom ?? 0, SPOT_ZOOM);
+  const zoom = Math.max(view?.zoom ?? 0, ZOOMS.closestFit);
 
+  // Following begins at street level, and from then on leaves the zoom to the user.
+  const following = useRef(false);
+  const farOut = view !== undefined && view.zoom < ZOOMS.start;
   useEffect(() => {
-    if (focused && followed && bounds && isWithin(followed, bounds)) camera.current?.moveTo(followed);
-  }, [camera, focused, followed, bounds, sheet]);
+    if (!followed) following.current = false;
+    if (!focused || !followed || !bounds || !isWithin(followed, bounds)) return;
+    camera.current?.moveTo(followed, farOut && !following.current ? { zoom: ZOOMS.start } : {});
+    following.current = true;
+  }, [camera, focused, followed, bounds, sheet, farOut]);
 
   useEffect(() => {
     if (!focused || !bounds || rows.length === 0) return;

@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { OfflineBar } from '@/components/OfflineBar';
@@ -24,13 +24,10 @@ interface ListSheetProps {
  */
 export function ListSheet({ results, activity, heights, screenHeight }: ListSheetProps): ReactElement {
   const colors = useColors();
-  const sheet = useRef<BottomSheet>(null);
   const wanted = useBrowse((state) => state.sheet);
-  const [first] = useState(wanted);
   const [reached, setReached] = useState(wanted);
   const { peek, half, full } = heights;
   const snapPoints = useMemo(() => [peek, half, full], [peek, half, full]);
-  useEffect(() => sheet.current?.snapToIndex(SHEET_STOPS.indexOf(wanted)), [wanted]);
 
   const top = useSharedValue(screenHeight);
   const resting = wanted === 'full' ? full : half;
@@ -47,8 +44,7 @@ export function ListSheet({ results, activity, heights, screenHeight }: ListShee
   return (
     <RowCount value={results.rows.length}>
       <BottomSheet
-        ref={sheet}
-        index={SHEET_STOPS.indexOf(first)}
+        index={SHEET_STOPS.indexOf(wanted)}
         snapPoints={snapPoints}
         animatedPosition={top}
         animateOnMount={false}

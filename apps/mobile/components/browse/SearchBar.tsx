@@ -25,7 +25,7 @@ export function SearchBar(): ReactElement {
     <View
       style={[
         styles.bar,
-        { backgroundColor: colors.card, borderColor: typing ? colors.accent : colors.card },
+        { backgroundColor: colors.card, borderColor: typing ? colors.accent : colors.border },
       ]}
     >
       {typing ? (

@@ -1,4 +1,4 @@
-import { isDesignatedFor } from '@city-guide/core/spots';
+import { hazardsOf, isDesignatedFor } from '@city-guide/core/spots';
 import { HAZARD_KINDS, type Spot } from '@city-guide/core/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ export function ShelterHazards({ spot }: { spot: Spot }): ReactElement {
   return (
     <Section title={t('spot.shelter.title')}>
       {!spot.hazards && <Banner tone="danger" icon="help-circle" text={t('spot.shelter.unknownHint')} />}
-      {spot.hazards?.map((hazard, index) => (
+      {hazardsOf(spot)?.map((hazard, index) => (
         <View key={index} style={styles.line}>
           <Icon name="checkmark-circle" color="success" />
           <Text bold style={styles.text}>

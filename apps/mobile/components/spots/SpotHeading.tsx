@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
+import { RoutePreview } from '@/components/route/RoutePreview';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { CATEGORY_LOOKS } from '@/constants/categories';
@@ -41,12 +42,13 @@ export function SpotHeading({ spot }: { spot: Spot }): ReactElement {
           <Tag tone="info" icon="car" label={t('spot.parking.badge')} />
         )}
         {distance && (
-          <Text bold size="small" color="accentText">
+          <Text size="small" color="textSecondary">
             {t('spot.straightLine', { distance })}
           </Text>
         )}
       </View>
       {invented && <Banner tone="danger" icon="warning" text={t('spot.shelter.inventedHint')} />}
+      <RoutePreview spot={spot} />
       {description ? <Text selectable>{description}</Text> : null}
     </View>
   );

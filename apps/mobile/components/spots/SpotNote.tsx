@@ -1,4 +1,4 @@
-import { isSpot, type Place } from '@city-guide/core/spots';
+import { hazardsOf, isSpot, type Place } from '@city-guide/core/spots';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/Text';
@@ -14,7 +14,7 @@ export function SpotNote({ spot }: { spot: Place }): ReactElement | null {
   if (!isSpot(spot)) return <Note text={spot.memo || spot.addressLabel} />;
   if (spot.category === 'shelter') {
     // Never cut short: a hazard or condition left out could mislead.
-    const { hazards } = spot;
+    const hazards = hazardsOf(spot);
     const list = hazards?.map(texts.hazard).join(t('spot.shelter.separator'));
     return (
       <Text size="caption" color={list ? 'text' : 'danger'}>

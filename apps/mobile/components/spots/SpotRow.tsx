@@ -87,7 +87,8 @@ export function SpotRow({
       <Touchable onPress={openDetails} style={styles.main}>
         {!onLocate && photo}
         <View style={styles.texts}>
-          <Text bold numberOfLines={2} testID="spot-name">
+          {/* A shelter's name may end in a condition, so it is never cut short. */}
+          <Text bold numberOfLines={spot.category === 'shelter' ? undefined : 2} testID="spot-name">
             {name}
           </Text>
           <View style={styles.facts}>

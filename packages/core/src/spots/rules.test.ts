@@ -5,6 +5,7 @@ import {
   dialable,
   findRemedy,
   hazardNote,
+  hazardsOf,
   isOnDuring,
   isVisible,
   pickHighlights,
@@ -104,6 +105,14 @@ describe('filters', () => {
     expect(remedy({ category: 'shelter', group }, [places[0]!])).toEqual({ clear: 'all', count: 1 });
     expect(remedy({ category: 'shelter' }, [])).toBeNull();
   });
+});
+
+test('a condition at the end of a shelter’s name holds for each hazard that has none', () => {
+  const hotel = spotNamed('ホテル（５階以上）', {
+    hazards: [{ kind: 'tsunami' }, { kind: 'flood', note: '屋上' }],
+  });
+  expect(hazardsOf(hotel)?.map(({ note }) => note)).toEqual(['5階以上', '屋上']);
+  expect(hazardsOf({ ...hotel, hazards: undefined })).toBeUndefined();
 });
 
 test('a floor condition is put in English, and any other is left whole', () => {

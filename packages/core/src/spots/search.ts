@@ -12,6 +12,7 @@ export type Scores = Uint8Array;
 const SCORE = { detail: 1, nearName: 2, name: 3, wholeName: 32 };
 const MOST_WORDS = 10;
 const MOST_QUERY_LENGTH = 100;
+const MOST_KIND_LENGTH = 40;
 const MOST_RECENT = 8;
 
 /** Japanese is written with or without spaces at will, so only those between Latin words count. */
@@ -22,8 +23,14 @@ const namesOf = (place: Place): string =>
     ? `\t${place.name}\t${place.nameKana ?? ''}\t${place.nameEn ?? ''}\t${place.aliases?.join('\t') ?? ''}\t\0`
     : `\t${place.name}\t\0`;
 
+/** A description such as "Restaurant (ramen)" names the kind of place. Prose would match too much, and is left out. */
+const kindIn = (description = ''): string =>
+  description.length <= MOST_KIND_LENGTH && !/[。.!！]/.test(description) ? description : '';
+
 const detailsOf = (place: Place): string =>
-  isSpot(place) ? `${place.address}\0` : `${place.addressLabel ?? ''}\t${place.memo}\0`;
+  isSpot(place)
+    ? `${place.address}\t${kindIn(place.description)}\t${kindIn(place.descriptionEn)}\0`
+    : `${place.addressLabel ?? ''}\t${place.memo}\0`;
 
 interface SearchIndex {
   names: Column;

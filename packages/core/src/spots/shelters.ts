@@ -1,5 +1,5 @@
 import type { Language } from '../text';
-import type { HazardKind } from '../wire';
+import type { Hazard, HazardKind, Spot } from '../wire';
 import { isSpot, type Place } from './place';
 
 /** False when the designations are unknown: unknown is never safe. */
@@ -8,6 +8,12 @@ export const isDesignatedFor = (place: Place, hazard: HazardKind): boolean =>
 
 export const hasUnknownHazards = (place: Place): boolean =>
   isSpot(place) && place.category === 'shelter' && place.hazards === undefined;
+
+/** Some cities put a condition for all hazards at the end of the name: "○○ホテル（５階以上）". */
+export function hazardsOf({ name, hazards }: Spot): Hazard[] | undefined {
+  const note = /\((\d+階以上)\)$/.exec(name.normalize('NFKC'))?.[1];
+  return note ? hazards?.map((hazard) => ({ ...hazard, note: hazard.note ?? note })) : hazards;
+}
 
 function ordinal(number: number): string {
   const isTeen = Math.floor(number / 10) % 10 === 1;
