@@ -61,7 +61,7 @@ test.each([
     expect(find(TOWN, word.slice(0, length)), word.slice(0, length)).toContain(name);
 });
 
-test.each(['ビール', 'ramen port', '(', '\\', '.*x', '番東'])('%s finds nothing', (query) =>
+test.each(['ビール', 'ramen port', '[', '\\', '.*x', '番東'])('%s finds nothing', (query) =>
   expect(find(TOWN, query)).toEqual([]),
 );
 
