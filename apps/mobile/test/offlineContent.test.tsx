@@ -2,12 +2,15 @@ import type { Spot } from '@city-guide/core/wire';
 import { act, screen } from '@testing-library/react-native';
 import { clearContentCache, useContent } from '@/stores/contentStore';
 import type { BundledContent } from '@/utils/bundledContent';
+import { reportError } from '@/utils/reportError';
 import { comeBack, launchApp, openTab, restartApp, setOnline, tap, wait } from './app';
 import { pickChip, rowNames } from './browse';
 import { device } from './device';
 import { aSpot, away, CITY, NOW } from './fixtures';
 import { layOutMap, mapPinIds, sendMapEvent } from './map';
 import { server } from './standIn/server';
+
+jest.mock('@/utils/reportError');
 
 let mockBundle: BundledContent | null = null;
 jest.mock('@/utils/bundledContent', () => ({
@@ -107,6 +110,7 @@ test('one bad record does not stop a sync', async () => {
   server.publish({ spots: [aSpot('Nowhere', { lat: 123 }), aSpot('Garden', away(900))] });
   await launchApp('map');
   expect(rowNames()).toEqual(['School', 'Castle', 'Garden']);
+  expect(reportError).toHaveBeenCalledWith(new Error('Skipped unreadable content: spots/Nowhere'));
 });
 
 test('an answer that is cut short leaves the last good content, and the next sync catches up', async () => {
