@@ -1,5 +1,5 @@
 import { type Path, segmentAt } from './path';
-import { between, clamp, dot, minus, plus, times, type Vector } from './plane';
+import { between, clamp, dot, length, minus, plus, times, type Vector } from './plane';
 
 export interface Match {
   alongM: number;
@@ -17,8 +17,8 @@ export interface Search {
   toM: number;
 }
 
-/** A stretch that runs against the traveller counts as this much further away. */
-const WRONG_WAY_M = 20;
+/** A stretch that runs across the traveller's way counts as this much further away, and one against it as twice. */
+const WRONG_WAY_M = 12;
 /** A leap along the route counts as some distance too, so that of two passes of one place the nearer in order wins. */
 const LEAP_COST = 0.15;
 const MOST_LEAP_COST_M = 25;
@@ -41,7 +41,7 @@ export function matchOn(path: Path, search: Search): { best: Match; nearest: Mat
     const leapM = Math.abs(alongM - expectedM);
     const cost =
       match.distanceM +
-      WRONG_WAY_M * Math.max(0, -dot(way, direction)) +
+      WRONG_WAY_M * (length(direction) - dot(way, direction)) +
       Math.min(MOST_LEAP_COST_M, LEAP_COST * leapM) +
       EARLIER_WINS * leapM;
     if (cost < leastCost) [best, leastCost] = [match, cost];

@@ -9,6 +9,10 @@ import { headingOf, minus, plus, times, toward, turnDeg, type Vector, ZERO } fro
 /** Metres east and north. */
 export type Corner = [east: number, north: number];
 
+/** From text such as "0,0 0,200 200,200". */
+export const cornersOf = (text: string): Corner[] =>
+  text.split(' ').map((pair) => pair.split(',').map(Number) as Corner);
+
 export const place = ([east, north]: Corner): LatLng => offsetBy({ lat: 35, lng: 135 }, east, north);
 
 export function seeded(seed: number): () => number {
@@ -86,7 +90,7 @@ export interface Journey {
   pause?: { atM: number; seconds: number };
 }
 
-const STANDS_AT_END_SEC = 40;
+const STANDS_AT_END_SEC = 90;
 const DRIFT_MEMORY = Math.exp(-1 / 40);
 
 /** The fixes of someone who goes through these corners, and then stands at the last. */

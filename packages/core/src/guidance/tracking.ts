@@ -54,6 +54,9 @@ export const isSettled = (estimate: Estimate): boolean => estimate.agreed >= ENO
 const narrowM = ({ mode }: Course, { accuracyM }: Estimate): number =>
   CORRIDORS[mode].narrow + ACCURACY_SHARE.narrow * accuracyM;
 
+const wideM = ({ mode }: Course, { accuracyM }: Estimate): number =>
+  CORRIDORS[mode].wide + ACCURACY_SHARE.wide * accuracyM;
+
 /** Shorter than 1 when the traveller is slow, since a slow heading is mostly noise. */
 function directionOfTravel({ mode }: Course, { velocity }: Estimate): Vector {
   return times(unit(velocity), clamp((2 * length(velocity)) / USUAL_SPEED_MPS[mode] - 0.6, 0, 1));
@@ -70,22 +73,31 @@ function search(
   return matchOn(course.path, { at: estimate.at, direction, expectedM, fromM, toM });
 }
 
-/** Looks along the whole route, for someone who is not where they were last seen on it. */
-function findAgain(course: Course, before: Tracking, estimate: Estimate): { best: Match; isOn: boolean } {
-  const { best } = search(course, estimate, before.alongM, 0, course.path.lengthM);
-  const way = directionOf(course.path, best.alongM - 5, best.alongM + 15);
-  const agreement = dot(way, directionOfTravel(course, estimate));
-  const reachM = narrowM(course, estimate);
-  // Coming back is harder than leaving, so that the state does not flap, and merely crossing the route is not enough.
-  const isOn =
-    before.phase === 'joining' ? best.distanceM <= reachM : best.distanceM <= 0.6 * reachM && agreement > 0.6;
-  return { best, isOn: isOn && estimate.agreed > 0 };
+interface Sighting {
+  match: Match;
+  near: boolean;
+  /** From 1 when the traveller goes the route's way there, to -1 when against it. */
+  agreement: number;
 }
+
+/** Looks along the whole route, for someone who is not where they were last seen on it. */
+function findAgain(course: Course, before: Tracking, estimate: Estimate): Sighting {
+  const { best: match } = search(course, estimate, before.alongM, 0, course.path.lengthM);
+  const way = directionOf(course.path, match.alongM - 5, match.alongM + 15);
+  const near = estimate.agreed > 0 && match.distanceM <= narrowM(course, estimate);
+  return { match, near, agreement: dot(way, directionOfTravel(course, estimate)) };
+}
+
+/** Coming back is harder than leaving, so that the state does not flap. Merely crossing the route is not enough. */
+const hasRejoined = (course: Course, estimate: Estimate, { match, agreement }: Sighting): boolean =>
+  match.distanceM <= 0.6 * narrowM(course, estimate) && agreement > 0.6;
 
 const onRouteAt = (match: Match): Tracking => ({ ...startTracking(match.alongM), phase: 'following', match });
 
 function seek(course: Course, before: Tracking, estimate: Estimate): Tracking {
-  const { best: match, isOn } = findAgain(course, before, estimate);
+  const sighting = findAgain(course, before, estimate);
+  const { match, near } = sighting;
+  const isOn = near && (before.phase === 'joining' || hasRejoined(course, estimate, sighting));
   // One fix is enough to begin where the route does, but not to skip a part of it.
   if (isOn && (isSettled(estimate) || Math.abs(match.alongM - before.alongM) <= AHEAD_M))
     return onRouteAt(match);
@@ -99,44 +111,55 @@ function seek(course: Course, before: Tracking, estimate: Estimate): Tracking {
   };
 }
 
-function follow(course: Course, before: Tracking, previous: Estimate, estimate: Estimate): Tracking {
-  const seconds = clamp(estimate.timeSec - previous.timeSec, 0, 5);
-  const movedM = between(estimate.at, before.match?.point ?? previous.at);
-  const [fromM, toM] = [before.furthestM - BEHIND_M, before.alongM + AHEAD_M + 2 * movedM];
-  const { best, nearest } = search(course, estimate, before.alongM, fromM, toM);
+/** Adds one fix to the evidence that the traveller has left the route, whose nearest point is `nearest`. */
+function weighLeaving(
+  course: Course,
+  before: Tracking,
+  estimate: Estimate,
+  nearest: Match,
+  seconds: number,
+): Pick<Tracking, 'outwardM' | 'outside'> & { left: boolean } {
   const corridor = CORRIDORS[course.mode];
+  const distanceM = Math.min(nearest.distanceM, between(estimate.lastFix, nearest.point));
+  const watched = estimate.timeSec - estimate.watchedSinceSec >= ECHO_SEC;
 
   const step = times(estimate.velocity, estimate.measured ? seconds : 0);
   const gainedM = dot(step, unit(minus(estimate.at, nearest.point)));
-  const outwardM = clamp(
-    before.outwardM * Math.exp(-length(step) / OUTWARD_MEMORY_M) + gainedM,
-    0,
-    nearest.distanceM,
-  );
+  const keptM = before.outwardM * Math.exp(-length(step) / OUTWARD_MEMORY_M);
+  const outwardM = clamp(keptM + gainedM, 0, nearest.distanceM);
+  const headingOut = outwardM > corridor.outward && gainedM > 0.4 * length(step);
+  const walkedOut = watched && headingOut && distanceM > narrowM(course, estimate);
 
-  const distanceM = Math.min(nearest.distanceM, between(estimate.lastFix, nearest.point));
-  const wideM = corridor.wide + ACCURACY_SHARE.wide * estimate.accuracyM;
-  const settled = isSettled(estimate);
   const { sinceSec, fixes } = before.outside ?? { sinceSec: estimate.timeSec, fixes: 0 };
-  const outside = distanceM > wideM ? { sinceSec, fixes: fixes + Number(estimate.agreed > 0) } : null;
-  const watched = estimate.timeSec - estimate.watchedSinceSec >= ECHO_SEC;
-  const stayedOut =
-    outside !== null &&
-    outside.fixes >= ENOUGH_FIXES &&
-    estimate.timeSec - sinceSec >= (watched ? corridor.wideSec : ECHO_SEC);
-  const walkedOut =
-    watched && distanceM > narrowM(course, estimate) && outwardM > corridor.outward && gainedM > 0;
+  const outside =
+    distanceM > wideM(course, estimate) ? { sinceSec, fixes: fixes + Number(estimate.agreed > 0) } : null;
+  const longEnough = estimate.timeSec - sinceSec >= (watched ? corridor.wideSec : ECHO_SEC);
+  const stayedOut = outside !== null && outside.fixes >= ENOUGH_FIXES && longEnough;
+  return { outwardM, outside, left: isSettled(estimate) && (walkedOut || stayedOut) };
+}
 
-  if (settled && (walkedOut || stayedOut)) {
-    const { best: match, isOn } = findAgain(course, before, estimate);
-    const furtherOn = isOn && match.alongM > before.alongM;
-    return furtherOn ? onRouteAt(match) : { ...before, phase: 'off', match };
-  }
-  // A position far from the route says nothing about progress along it.
-  const match =
-    best.distanceM > wideM || (estimate.agreed === 0 && !estimate.measured) ? (before.match ?? best) : best;
-  const furthestM = settled ? Math.max(before.furthestM, match.alongM) : before.furthestM;
-  return { ...before, match, alongM: match.alongM, furthestM, outwardM, outside };
+/** Leaving the stretch in hand is not leaving the route after a short cut, or after an echo pushed progress ahead. */
+function leave(course: Course, before: Tracking, estimate: Estimate): Tracking {
+  const sighting = findAgain(course, before, estimate);
+  const { match, near, agreement } = sighting;
+  const behind = match.alongM < before.furthestM - BEHIND_M;
+  const stillOn = behind ? near && agreement > -0.5 : hasRejoined(course, estimate, sighting);
+  return stillOn ? onRouteAt(match) : { ...before, phase: 'off', match };
+}
+
+function follow(course: Course, before: Tracking, previous: Estimate, estimate: Estimate): Tracking {
+  const movedM = between(estimate.at, before.match?.point ?? previous.at);
+  const [fromM, toM] = [before.furthestM - BEHIND_M, before.alongM + AHEAD_M + 2 * movedM];
+  const { best, nearest } = search(course, estimate, before.alongM, fromM, toM);
+  const seconds = clamp(estimate.timeSec - previous.timeSec, 0, 5);
+  const { left, ...evidence } = weighLeaving(course, before, estimate, nearest, seconds);
+  if (left) return leave(course, before, estimate);
+
+  // A position that is far from the route, or only guessed, says nothing about progress along it.
+  const unsure = best.distanceM > wideM(course, estimate) || (estimate.agreed === 0 && !estimate.measured);
+  const match = unsure ? (before.match ?? best) : best;
+  const furthestM = isSettled(estimate) ? Math.max(before.furthestM, match.alongM) : before.furthestM;
+  return { ...before, ...evidence, match, alongM: match.alongM, furthestM };
 }
 
 export function track(
