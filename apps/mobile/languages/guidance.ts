@@ -44,7 +44,7 @@ export const guidance = defineTexts(
       arrived: '{{name}}に到着しました。',
       routeEnded: 'ルートの終点です。目的地は{{direction}}へ{{distance}}です。',
     },
-    headToRoute: 'ルートまで進んでください',
+    headToRoute: 'ルートへ進みます',
     offRoute: 'ルートを外れました',
     rerouting: 'ルートを探し直しています…',
     rerouteFailed: '新しいルートを取得できません。元のルートを表示しています。',
@@ -70,7 +70,7 @@ export const guidance = defineTexts(
     stopCount: '{{number}}/{{total}} {{name}}',
     resumable: '{{name}}への案内が途中です',
     resume: '再開',
-    simulate: '移動をシミュレーション',
+    simulate: '移動を体験する',
     wrongTurn: '道を間違える',
   },
   {

@@ -1,10 +1,13 @@
-import { distanceM, type LatLng, toPosition } from '@city-guide/core/geo';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { distanceM, type LatLng, toLatLng, toPosition } from '@city-guide/core/geo';
+import { addFavorites, favoriteId, saveRoute, spotAsFavorite } from '@city-guide/core/library';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { speak } from 'expo-speech';
 import * as stage from '@/components/route/RouteStage';
-import { launchApp, moveTo, restartApp, setOnline, tap, wait } from './app';
+import { changeLibrary } from '@/stores/libraryStore';
+import { navigationRef } from '@/utils/navigation';
+import { launchApp, moveTo, openLink, restartApp, setOnline, tap, wait } from './app';
 import { device } from './device';
 import { aSpot, away, CITY } from './fixtures';
 import { mapCamera, mapLines, panMap, userMarker } from './map';
@@ -234,6 +237,64 @@ test('park and walk shows both legs and the rule, and carries on by foot with no
     'You have arrived at Handy.',
     'You have arrived at Castle.',
   ]);
+});
+
+describe('a my route', () => {
+  const id = '00000000-0000-4000-8000-000000000001';
+  const stops = [aSpot('Gate', away(80, 10)), aSpot('Pond', away(160, 20)), aSpot('Tower', away(240, 30))];
+
+  beforeEach(async () => {
+    server.publish({ spots: stops });
+    await launchApp();
+    const draft = {
+      id,
+      name: 'Day 1',
+      mode: 'walk' as const,
+      stopIds: stops.map((stop) => favoriteId('spot', stop.id)),
+    };
+    await act(() =>
+      changeLibrary((library, now) =>
+        saveRoute(addFavorites(library, stops.map(spotAsFavorite), now), draft, now),
+      ),
+    );
+  });
+
+  test('is guided leg after leg, through a restart with no network', async () => {
+    await openLink(`directions?myRouteId=${id}&start=true`);
+    await wait();
+    expect(screen.getByText('1/3 Gate')).toBeOnTheScreen();
+    await go([0, 0], [80, 0], 5);
+    device.online = false;
+    await restartApp();
+    await tap('Next: Pond');
+    await go([80, 0], [160, 10], 5);
+    await tap('Next: Tower');
+    expect(screen.getByText('3/3 Tower')).toBeOnTheScreen();
+    await go([160, 10], [240, 20], 5);
+    expect(spoken().filter((words) => words.includes('arrived'))).toEqual(
+      stops.map((stop) => `You have arrived at ${stop.id}.`),
+    );
+  });
+
+  test('shows a leg from its stop, and guides it from where the user is', async () => {
+    await openLink(`directions?myRouteId=${id}&leg=1`);
+    await wait();
+    expect(screen.getByText('From Pond')).toBeOnTheScreen();
+    await tap('Start');
+    await go([0, 0], [10, 0]);
+    expect(distanceM(toLatLng((await lineStart())!), away(0))).toBeLessThan(10);
+  });
+});
+
+test('going back asks before it ends a trip', async () => {
+  await setOff();
+  await act(async () => navigationRef.goBack());
+  await tap('Keep going');
+  expect(banner().getByText('Turn right')).toBeOnTheScreen();
+  await act(async () => navigationRef.goBack());
+  await tap(screen.getAllByRole('button', { name: 'End' }).at(-1)!);
+  await restartApp();
+  expect(screen.queryByTestId('turn-banner')).toBeNull();
 });
 
 test('in the sample city, a simulated trip takes a wrong turn, is rerouted and arrives', async () => {

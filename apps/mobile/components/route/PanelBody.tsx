@@ -15,12 +15,13 @@ export function PanelBody({ children, buttons }: { children: ReactNode; buttons?
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.md, gap: space.sm },
+  content: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm, gap: space.sm },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: space.sm,
     paddingHorizontal: space.lg,
+    paddingTop: space.sm,
     paddingBottom: space.md,
   },
 });

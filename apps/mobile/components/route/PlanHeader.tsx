@@ -41,15 +41,11 @@ export function PlanHeader({
           </Text>
         </View>
       </View>
-      {city?.sample && trip && (
-        <Chip
-          onMap
-          icon="play"
-          label={t('guidance.simulate')}
-          onPress={() => beginTrip(trip, true)}
-          style={styles.chip}
-        />
-      )}
+      <View style={styles.controls}>
+        {city?.sample && trip && (
+          <Chip onMap icon="play" label={t('guidance.simulate')} onPress={() => beginTrip(trip, true)} />
+        )}
+      </View>
     </>
   );
 }
@@ -64,5 +60,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   texts: { flex: 1, paddingVertical: space.sm, paddingRight: space.md },
-  chip: { alignSelf: 'flex-start' },
+  // The map's buttons share this row.
+  controls: {
+    minHeight: size.touch,
+    alignItems: 'flex-start',
+    marginRight: 2 * size.touch + space.md,
+    pointerEvents: 'box-none',
+  },
 });

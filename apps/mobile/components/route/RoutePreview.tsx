@@ -43,6 +43,13 @@ export function RoutePreview({ spot }: { spot: Spot }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: typeScale.body.lineHeight, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  line: {
+    minHeight: typeScale.body.lineHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginHorizontal: space.lg,
+    marginBottom: space.lg,
+  },
   text: { flexShrink: 1 },
 });

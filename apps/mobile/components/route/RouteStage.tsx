@@ -1,12 +1,12 @@
 import { settledCoverM } from '@city-guide/core/guidance';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/IconButton';
 import { CityMap } from '@/components/map/CityMap';
 import type { MapCamera } from '@/components/map/types';
-import { radius, shadow, space } from '@/constants/theme';
+import { radius, shadow, size, space } from '@/constants/theme';
 import { useCity } from '@/hooks/useCityContent';
 import { useColors } from '@/hooks/useTheme';
 import { useLocation } from '@/stores/locationStore';
@@ -16,6 +16,9 @@ import { useTrip } from '@/stores/tripStore';
 import { setMuted } from '@/stores/tripVoice';
 import { coverUpTo, extentOf, FRESH_COVER, linesOf, pinsOf, TRAVELLER } from './tripMap';
 import { useRouteCamera } from './useRouteCamera';
+
+/** This share of the open map is kept above the traveller, so that more of the way ahead shows. */
+const LOOK_AHEAD = 0.3;
 
 interface RouteStageProps {
   legs: readonly Leg[];
@@ -35,6 +38,8 @@ export function RouteStage({ legs, guiding = false, header, panel }: RouteStageP
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
   const [aim, setAim] = useRouteCamera(camera, { legs, guiding, insets: { top, bottom } });
+  const { height } = useWindowDimensions();
+  const aheadPoints = guiding && aim === 'user' ? LOOK_AHEAD * Math.max(0, height - top - bottom) : 0;
   const located = useLocation(({ position }) => position !== null);
   const muted = useRoutePreferences((preferences) => preferences.muted);
   const coveredM = useTrip(({ guidance }) => (guiding && guidance ? settledCoverM(guidance) : 0));
@@ -54,7 +59,7 @@ export function RouteStage({ legs, guiding = false, header, panel }: RouteStageP
         <CityMap
           ref={camera}
           initialFit={firstView}
-          insets={{ top, bottom }}
+          insets={{ top: top + aheadPoints, bottom }}
           pins={pins}
           lines={lines}
           user={guiding ? TRAVELLER : undefined}
@@ -62,7 +67,12 @@ export function RouteStage({ legs, guiding = false, header, panel }: RouteStageP
           onUserMove={() => setAim('free')}
         />
       )}
-      <View style={[styles.buttons, { bottom: bottom + space.md }]}>
+      <View
+        style={[
+          styles.buttons,
+          guiding ? { bottom: bottom + space.md } : [styles.besideHeader, { top: top - size.touch }],
+        ]}
+      >
         {guiding && (
           <IconButton
             floating
@@ -107,10 +117,12 @@ const styles = StyleSheet.create({
     top: 0,
     left: space.md,
     right: space.md,
-    gap: space.xs,
+    gap: space.sm,
     pointerEvents: 'box-none',
   },
   buttons: { position: 'absolute', right: space.md, gap: space.sm, pointerEvents: 'box-none' },
+  // Clear of the framed route, whose ends lie in the corners.
+  besideHeader: { flexDirection: 'row', zIndex: 2 },
   panel: {
     position: 'absolute',
     left: 0,

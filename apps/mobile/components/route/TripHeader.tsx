@@ -37,7 +37,7 @@ export function TripHeader(): ReactElement {
       {rerouteFailed && (
         <Banner icon="cloud-offline-outline" text={t('guidance.rerouteFailed')} style={shadow} />
       )}
-      {sample && !denied && (
+      {sample && !denied && simulation !== 'straying' && (
         <View style={styles.chips}>
           {simulation === 'off' ? (
             <Chip onMap icon="play" label={t('guidance.simulate')} onPress={simulateTrip} />
@@ -46,7 +46,7 @@ export function TripHeader(): ReactElement {
               onMap
               icon="shuffle"
               label={t('guidance.wrongTurn')}
-              disabled={simulation === 'straying'}
+
               onPress={takeWrongTurn}
             />
           )}

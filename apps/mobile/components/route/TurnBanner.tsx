@@ -1,4 +1,11 @@
-import { beelineTo, type Guidance, type GuideStep, progressOf, roundedM } from '@city-guide/core/guidance';
+import {
+  beelineTo,
+  type Guidance,
+  type GuideStep,
+  markerOf,
+  progressOf,
+  roundedM,
+} from '@city-guide/core/guidance';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -81,10 +88,7 @@ function AwayBanner(): ReactElement {
     );
   });
   return (
-    <BannerCard
-      fill="inverse"
-      icon={<Icon name={asking ? 'sync' : 'compass-outline'} size={size.touch} color="onInverse" />}
-    >
+    <BannerCard fill="inverse" icon={<WayToRoute />}>
       <Text
         bold
         size="title"
@@ -99,6 +103,20 @@ function AwayBanner(): ReactElement {
         {asking ? t('guidance.rerouting') : way}
       </Text>
     </BannerCard>
+  );
+}
+
+/** Points at the route as the traveller is facing, which is also how the map is turned. */
+function WayToRoute(): ReactElement {
+  const turnDeg = useTrip(({ guidance }) => {
+    const beeline = guidance && beelineTo(guidance, 'route');
+    const headingDeg = guidance && markerOf(guidance)?.headingDeg;
+    return beeline && typeof headingDeg === 'number' ? Math.round(beeline.bearingDeg - headingDeg) : null;
+  });
+  return (
+    <View style={{ transform: [{ rotate: `${turnDeg ?? 0}deg` }] }}>
+      <Icon name={turnDeg === null ? 'compass-outline' : 'arrow-up'} size={size.touch} color="onInverse" />
+    </View>
   );
 }
 

@@ -74,6 +74,8 @@ export function scoreTrips(mode: TravelMode, phone: Phone, routes: number): Scor
     score.km += (endEast + endNorth + east + north) / 1000;
     score.falseAlarms += kept.offRouteAt.length + strayed.offRouteAt.filter((at) => at <= leftSec).length;
     score.wrongArrivals += Number((kept.arrivedAt ?? 0) < nearSec) + Number(strayed.arrivedAt !== null);
+    // After a false alarm there may be nothing left to notice.
+    if (strayed.offRouteAt.some((at) => at <= leftSec)) continue;
     score.noticedAfterM.push(
       ((strayed.offRouteAt.find((at) => at > leftSec) ?? Infinity) - leftSec) * speedMps,
     );
