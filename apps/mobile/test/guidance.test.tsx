@@ -132,11 +132,12 @@ test('it speaks Japanese, and stays muted after a restart', async () => {
 test('the camera lets go when the user pans and resumes on Recenter, and no fix redraws the screen', async () => {
   await setOff();
   await panMap(away(500));
+  const panned = await mapCamera();
   const redraws = jest.spyOn(stage, 'RouteStage');
   await go([0, 0], [20, 0]);
   expect(redraws).not.toHaveBeenCalled();
   redraws.mockRestore();
-  expect(distanceM((await mapCamera()).center, away(500))).toBeLessThan(1);
+  expect(await mapCamera()).toEqual(panned);
   await tap('Recenter');
   await go([20, 0], [30, 0]);
   expect(distanceM((await mapCamera()).center, away(30))).toBeLessThan(3);

@@ -26,7 +26,7 @@ export interface Tracking {
  */
 const CORRIDORS = {
   walk: { narrow: 18, wide: 30, outward: 16, wideSec: 8 },
-  car: { narrow: 24, wide: 38, outward: 21, wideSec: 4 },
+  car: { narrow: 23, wide: 38, outward: 20, wideSec: 4 },
 };
 const ACCURACY_SHARE = { narrow: 0.5, wide: 1.5 };
 const OUTWARD_MEMORY_M = 120;
