@@ -1,9 +1,5 @@
 import { APP_SCHEME } from '@city-guide/core/markdown';
-import {
-  createStaticNavigation,
-  DarkTheme,
-  DefaultTheme
-} from '@react-navigation/native';
+import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ScreenGuard } from '@/components/ScreenGuard';
@@ -44,7 +40,7 @@ declare module '@react-navigation/core' {
 }
 
 const Container = createStaticNavigation(Stack);
-const LINKING = { prefixes: [`${APP_SCHEME}://`, API_URL] };
+const LINKING = { prefixes: [`${APP_SCHEME}://`, API_URL], config: { initialRouteName: 'Tabs' as const } };
 
 export function Navigation(): ReactElement {
   const colors = useColors();

@@ -6,7 +6,6 @@ import { confirm } from '@/stores/dialogStore';
 import { runTrip } from '@/stores/tripRunner';
 import { runSimulation } from '@/stores/tripSimulation';
 import { endTrip, useTrip } from '@/stores/tripStore';
-import { useStayAwake } from './useStayAwake';
 
 function simulateFromHere(): (() => void) | undefined {
   const { trip, guidance } = useTrip.getState();
@@ -14,12 +13,11 @@ function simulateFromHere(): (() => void) | undefined {
   return here && runSimulation(here);
 }
 
-/** Runs the current trip while mounted, with the screen kept on. Leaving the screen ends it, after asking. */
+/** Runs the current trip while mounted. Leaving the screen ends it, after asking. */
 export function useGuiding(): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const simulating = useTrip(({ simulation }) => simulation !== 'off');
-  useStayAwake();
   // The simulation goes first, so that the engine never sees a real position that is far away.
   useEffect(() => (simulating ? simulateFromHere() : undefined), [simulating]);
   useEffect(runTrip, []);

@@ -8,7 +8,7 @@ const PATIENCE_MS = 10_000;
 
 function steadied(held: LatLng | null, active: boolean): LatLng | null {
   const { position } = useLocation.getState();
-  if (!active || !position) return null;
+  if (!active || !position || position.outdated) return null;
   return held && distanceM(held, position) <= REUSE_WITHIN_M
     ? held
     : { lat: position.lat, lng: position.lng };

@@ -14,6 +14,8 @@ export interface DevicePosition extends LatLng {
   accuracyM: number | null;
   speedMps: number | null;
   headingDeg: number | null;
+  /** The system remembered it from a while ago. That will do for sorting a list, but not for starting a route. */
+  outdated?: boolean;
 }
 
 interface LocationState {
@@ -38,6 +40,8 @@ export const useLocation = create<LocationState>(() => ({
   fed: null,
   precise: false,
 }));
+
+const OUTDATED_AFTER_MS = 2 * 60_000;
 
 let stopWatching: Promise<() => void> | null = null;
 
@@ -76,7 +80,7 @@ function update(change: Partial<Pick<LocationState, 'permission' | 'reported' | 
 /** iOS gives -1 for a speed or heading that it does not know, and browsers null or NaN. */
 const known = (value: number | null): number | null => (value !== null && value >= 0 ? value : null);
 
-function receive({ coords, timestamp }: Location.LocationObject): void {
+function receive({ coords, timestamp }: Location.LocationObject, outdated = false): void {
   const { latitude: lat, longitude: lng, accuracy, speed, heading } = coords;
   update({
     reported: {
@@ -86,6 +90,7 @@ function receive({ coords, timestamp }: Location.LocationObject): void {
       accuracyM: known(accuracy),
       speedMps: known(speed),
       headingDeg: known(heading),
+      outdated,
     },
   });
 }
@@ -121,7 +126,12 @@ function applyPermission({ status }: Location.LocationPermissionResponse): void 
   restartWatch();
   if (status !== 'granted') return;
   Location.getLastKnownPositionAsync()
-    .then((last) => last && !useLocation.getState().reported && receive(last))
+    .then(
+      (last) =>
+        last &&
+        !useLocation.getState().reported &&
+        receive(last, Date.now() - last.timestamp > OUTDATED_AFTER_MS),
+    )
     .catch(reportError);
 }
 

@@ -9,7 +9,7 @@ import {
   USABLE_ACCURACY_M,
 } from '@city-guide/core/guidance';
 import { reportError } from '@/utils/reportError';
-import { type DevicePosition, useLocation, watchPrecisely } from './locationStore';
+import { type DevicePosition, requestLocation, useLocation, watchPrecisely } from './locationStore';
 import { createRerouter, type Rerouter } from './rerouting';
 import { planRoute } from './routeCache';
 import type { Trip } from './savedTrip';
@@ -91,13 +91,16 @@ export function runTrip(): () => void {
     const outcome = advance(guidance, { ...position, timeSec: position.time / 1000 });
     apply(outcome, trip);
     walkOnIfParked(outcome, trip);
+    if (trip.legs.length === 1 && outcome.events.some(({ type }) => type === 'arrived')) stopWatching();
   }
 
-  receive(useLocation.getState().position);
+  const stopWatching = watchPrecisely();
+  const { position: first, permission } = useLocation.getState();
+  if (!first && permission === 'undetermined') void requestLocation();
+  receive(first);
   const stopListening = useLocation.subscribe(
     ({ position }, before) => position !== before.position && receive(position),
   );
-  const stopWatching = watchPrecisely();
   return () => {
     stopListening();
     stopWatching();

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
+import { getLastKnownPositionAsync, type LocationObject } from 'expo-location';
 import { comeBack, launchApp, moveTo, openLink, restartApp, setOnline, tap, wait } from './app';
-import { device } from './device';
-import { aSpot, away, CITY, HERE } from './fixtures';
+import { device, toLocationObject } from './device';
+import { aSpot, away, CITY, HERE, NOW } from './fixtures';
 import { isInView, mapCamera, mapLines, panMap } from './map';
 import { Refusal } from './standIn/calls';
 import { server } from './standIn/server';
@@ -148,6 +149,16 @@ test('fault 15: when the position never answers, Route offers a retry', async ()
   device.position = HERE;
   await tap('Try again');
   await wait();
+  expect(tab('Walk, 17 min, 1.2 km')).toBeOnTheScreen();
+});
+
+test('a position that the system remembers from yesterday is no place to start from', async () => {
+  const remembered = { ...toLocationObject(away(900)), timestamp: NOW - 86_400_000 };
+  jest.mocked(getLastKnownPositionAsync).mockResolvedValueOnce(remembered as LocationObject);
+  device.position = null;
+  await launchApp(TO_CASTLE);
+  expect(routeCalls()).toEqual([]);
+  await moveTo(HERE);
   expect(tab('Walk, 17 min, 1.2 km')).toBeOnTheScreen();
 });
 

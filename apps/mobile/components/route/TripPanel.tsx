@@ -9,6 +9,7 @@ import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useGuiding } from '@/hooks/useGuiding';
 import { useNow } from '@/hooks/useNow';
+import { useStayAwake } from '@/hooks/useStayAwake';
 import { useColors } from '@/hooks/useTheme';
 import type { Trip } from '@/stores/savedTrip';
 import { endTrip, useTrip } from '@/stores/tripStore';
@@ -17,14 +18,17 @@ import { StepList } from './StepList';
 import { nextLegs } from './tripMap';
 
 export function TripPanel({ trip }: { trip: Trip }): ReactElement {
+  const ending = useTrip(({ guidance }) => guidance?.ending);
+  useGuiding();
+  return ending ? <ArrivalPanel trip={trip} ending={ending} /> : <OnTheWay trip={trip} />;
+}
+
+function OnTheWay({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const [showSteps, setShowSteps] = useState(false);
-  const ending = useTrip(({ guidance }) => guidance?.ending);
   const nextStep = useTrip(({ guidance }) => guidance?.nextStep);
-  useGuiding();
-
-  if (ending) return <ArrivalPanel trip={trip} ending={ending} />;
+  useStayAwake();
   return (
     <View style={styles.bar}>
       <WhatIsLeft trip={trip} />

@@ -13,7 +13,7 @@ export const location = {
     if (device.locationPermission === 'undetermined') device.locationPermission = device.locationAnswer;
     return permission();
   }),
-  getLastKnownPositionAsync: async () => null,
+  getLastKnownPositionAsync: jest.fn(async () => null),
   watchPositionAsync: async (_options: unknown, listener: (position: unknown) => void) => {
     if (device.position) listener(toLocationObject(device.position));
     // Each watch is its own subscription, even with the same listener.
