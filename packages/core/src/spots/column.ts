@@ -1,67 +1,50 @@
-/**
- * The folded text of every place in one string, so that a scan is a few native calls and not one a place.
- * NUL ends a place's part, and tabs surround its fields.
- */
-export interface Column {
-  text: string;
-  /** Where each place's part ends. */
-  ends: number[];
-  /** The place in which each block of the text begins, which leaves a step or two to the owner of a match. */
-  blocks: Uint32Array;
-}
+/** The places whose text holds the needle, by position. */
+export type Column = (needle: string) => readonly number[];
 
+/** Enough for the spellings of the last few keystrokes. */
+const MOST_REMEMBERED = 24;
+/** Above this share of the places, one scan of the whole text is quicker than a look at each. */
+const MOST_TO_RECHECK = 0.2;
 const BLOCK_BITS = 4;
-const [TAB, LETTER_A, LETTER_Z] = [0x09, 0x61, 0x7a];
 
-export function toColumn(text: string): Column {
+/** Scans all places with a native call for each match, rather than for each place. */
+function scanner(text: string, parts: string[]): Column {
   const ends: number[] = [];
+  /** The place in which each block of the text begins, which leaves a step or two to the owner of a match. */
   const blocks = new Uint32Array((text.length >> BLOCK_BITS) + 1);
-  let block = 0;
-  for (let end = text.indexOf('\0'); end >= 0; end = text.indexOf('\0', end + 1)) {
-    while (block << BLOCK_BITS <= end) blocks[block++] = ends.length;
-    ends.push(end);
+  for (let place = 0, block = 0, end = -1; place < parts.length; place++) {
+    ends.push((end += parts[place]!.length + 1));
+    while (block << BLOCK_BITS <= end) blocks[block++] = place;
   }
-  return { text, ends, blocks };
+  return (needle) => {
+    const found: number[] = [];
+    for (let at = text.indexOf(needle), count = 0; at >= 0;) {
+      let place = blocks[at >> BLOCK_BITS]!;
+      while (ends[place]! < at) place++;
+      found[count++] = place;
+      at = text.indexOf(needle, ends[place]);
+    }
+    return found;
+  };
 }
 
-function ownerOf({ ends, blocks }: Column, at: number): number {
-  let place = blocks[at >> BLOCK_BITS]!;
-  while (ends[place]! < at) place++;
-  return place;
-}
-
-/** Raises the score of each place that holds the needle. */
-export function mark(column: Column, needle: string, score: number, scores: Uint8Array): void {
-  const { text, ends } = column;
-  for (let at = text.indexOf(needle); at >= 0;) {
-    const place = ownerOf(column, at);
-    if (scores[place]! < score) scores[place] = score;
-    at = text.indexOf(needle, ends[place]);
-  }
-}
-
-/** The same, with a lower score for a needle found only inside Latin words. */
-export function markWordStarts(
-  column: Column,
-  needle: string,
-  atStart: number,
-  inside: number,
-  scores: Uint8Array,
-): void {
-  const { text, ends } = column;
-  for (let at = text.indexOf(needle); at >= 0;) {
-    const place = ownerOf(column, at);
-    const before = text.charCodeAt(at - 1);
-    const score = before >= LETTER_A && before <= LETTER_Z ? inside : atStart;
-    if (scores[place]! < score) scores[place] = score;
-    at = text.indexOf(needle, score === atStart ? ends[place] : at + 1);
-  }
-}
-
-/** Sets the score of each place that has the needle as a whole field. */
-export function markWholeFields(column: Column, needle: string, score: number, scores: Uint8Array): void {
-  const { text } = column;
-  const ending = `${needle}\t`;
-  for (let at = text.indexOf(ending); at >= 0; at = text.indexOf(ending, at + 1))
-    if (text.charCodeAt(at - 1) === TAB) scores[ownerOf(column, at)] = score;
+/**
+ * One kind of folded text for every place, each part ended by NUL. Typing makes a needle longer, and whatever
+ * holds the longer one held the shorter, so most keystrokes look only at the places that the last one found.
+ */
+export function toColumn(text: string): Column {
+  const parts = text.split('\0').slice(0, -1);
+  const scan = scanner(text, parts);
+  const recent: { needle: string; found: readonly number[] }[] = [];
+  return (needle) => {
+    let among: readonly number[] | undefined;
+    for (const earlier of recent) {
+      if (earlier.needle === needle) return earlier.found;
+      const fewer = earlier.found.length <= (among?.length ?? parts.length * MOST_TO_RECHECK);
+      if (fewer && needle.includes(earlier.needle)) among = earlier.found;
+    }
+    const found = among ? among.filter((place) => parts[place]!.includes(needle)) : scan(needle);
+    if (recent.push({ needle, found }) > MOST_REMEMBERED) recent.shift();
+    return found;
+  };
 }

@@ -105,6 +105,19 @@ describe('for any names', () => {
       { seed: 1 },
     ));
 
+  test('what was typed before never changes a result', () =>
+    fc.assert(
+      fc.property(town, fc.array(name, { maxLength: 8 }), (places, queries) => {
+        const search = createSearch(places);
+        for (const query of queries)
+          for (let length = 1; length <= query.length; length++)
+            expect(search.score(query.slice(0, length))).toEqual(
+              createSearch(places).score(query.slice(0, length)),
+            );
+      }),
+      { seed: 3 },
+    ));
+
   test('a place matches or not whatever its neighbours are, and another word only narrows', () =>
     fc.assert(
       fc.property(town, name, fc.string({ unit: 'binary' }), (places, query, more) => {

@@ -1,6 +1,6 @@
 import type { Category } from '../wire';
 import { categoriesCalled } from './categoryWords';
-import { type Column, mark, markWordStarts, markWholeFields, toColumn } from './column';
+import { type Column, toColumn } from './column';
 import { foldText, shortenSounds } from './fold';
 import type { Order } from './order';
 import { isSpot, parkingRole, type Place } from './place';
@@ -32,7 +32,13 @@ const detailsOf = (place: Place): string =>
     ? `${place.address}\t${kindIn(place.description)}\t${kindIn(place.descriptionEn)}\0`
     : `${place.addressLabel ?? ''}\t${place.memo}\0`;
 
+const isLatin = (text: string): boolean => /^[a-z]/.test(text);
+/** Puts a space before every run of Latin letters that begins a field or follows Japanese. */
+const withWordStarts = (text: string): string => text.replace(/([^a-z ])(?=[a-z])/g, '$1 ');
+const asWord = (word: string): string => withWordStarts(isLatin(word) ? ` ${word}` : word);
+
 interface SearchIndex {
+  count: number;
   names: Column;
   sounds: Column;
   details: Column;
@@ -49,34 +55,36 @@ function buildIndex(places: readonly Place[]): SearchIndex {
     (members.issuing_shop ??= []).push(at);
   });
   return {
-    names: toColumn(names),
+    count: places.length,
+    names: toColumn(withWordStarts(names)),
     sounds: toColumn(shortenSounds(names.replace(/[^ぁ-ゖー\0]+/g, '\t'))),
     details: toColumn(foldFields(places.map(detailsOf).join(''))),
     members,
   };
 }
 
-function scoreWord(index: SearchIndex, word: string): Scores {
-  const scores = new Uint8Array(index.names.ends.length);
+function mark(places: readonly number[], score: number, scores: Scores): void {
+  for (let at = 0, count = places.length; at < count; at++) scores[places[at]!] = score;
+}
+
+/** Poorer matches are marked first, so that a better one overwrites them. */
+function scoreWord({ count, names, sounds, details, members }: SearchIndex, word: string): Scores {
+  const scores = new Uint8Array(count);
   const spellings = spellingsOf(word);
-  for (const category of categoriesCalled(spellings)) {
-    const members = index.members[category] ?? [];
-    for (let at = 0; at < members.length; at++) scores[members[at]!] = SCORE.detail;
-  }
-  for (const sound of spellings.sounds) mark(index.sounds, sound, SCORE.nearName, scores);
-  for (const spelling of spellings.exact) {
-    mark(index.details, spelling, SCORE.detail, scores);
-    // "art" inside "Department" is a poorer match than "Art Hall".
-    if (/^[a-z]/.test(spelling)) markWordStarts(index.names, spelling, SCORE.name, SCORE.nearName, scores);
-    else mark(index.names, spelling, SCORE.name, scores);
-  }
+  for (const category of categoriesCalled(spellings)) mark(members[category] ?? [], SCORE.detail, scores);
+  for (const spelling of spellings.exact) mark(details(spelling), SCORE.detail, scores);
+  for (const sound of spellings.sounds) mark(sounds(sound), SCORE.nearName, scores);
+  // "art" inside "Department" is a poorer match than "Art Hall".
+  for (const latin of spellings.exact.filter(isLatin))
+    mark(names(withWordStarts(latin)), SCORE.nearName, scores);
+  for (const spelling of spellings.exact) mark(names(asWord(spelling)), SCORE.name, scores);
   return scores;
 }
 
 function requireBoth(first: Scores, second: Scores): Scores {
   const both = new Uint8Array(first.length);
   for (let at = 0, count = first.length; at < count; at++)
-    if (second[at] && first[at]) both[at] = first[at]! + second[at]!;
+    if (first[at] && second[at]) both[at] = first[at]! + second[at]!;
   return both;
 }
 
@@ -105,7 +113,7 @@ export function createSearch(places: readonly Place[]): Search {
     const index = prepare();
     lastWords = new Map(words.map((word) => [word, lastWords.get(word) ?? scoreWord(index, word)]));
     const scores = [...lastWords.values()].reduce(requireBoth).slice();
-    markWholeFields(index.names, foldFields(words.join(' ')), SCORE.wholeName, scores);
+    mark(index.names(`\t${asWord(foldFields(words.join(' ')))}\t`), SCORE.wholeName, scores);
     return scores;
   };
   return { prepare, score };

@@ -11,7 +11,7 @@ export const hasUnknownHazards = (place: Place): boolean =>
 
 /** Some cities put a condition for all hazards at the end of the name: "○○ホテル（５階以上）". */
 export function hazardsOf({ name, hazards }: Spot): Hazard[] | undefined {
-  const note = /\((\d+階以上)\)$/.exec(name.normalize('NFKC'))?.[1];
+  const note = /\((\d+階[^()]*)\)$/.exec(name.normalize('NFKC'))?.[1];
   return note ? hazards?.map((hazard) => ({ ...hazard, note: hazard.note ?? note })) : hazards;
 }
 
