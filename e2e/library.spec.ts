@@ -1,19 +1,37 @@
 import { readFile } from 'node:fs/promises';
-import { EMPTY_LIBRARY, addFavorites, encodeGroup, favoriteId, GROUP_COLORS, type Library, LONGEST_GROUP_CODE, saveGroup, saveRoute } from '@city-guide/core/library';
+import {
+  EMPTY_LIBRARY,
+  addFavorites,
+  encodeGroup,
+  favoriteId,
+  GROUP_COLORS,
+  type Library,
+  LONGEST_GROUP_CODE,
+  saveGroup,
+  saveRoute,
+} from '@city-guide/core/library';
 import type { Locator, Page } from '@playwright/test';
 import { allPlaces, catalogueOf, fullLibrary, uuid } from '../packages/core/src/library/testLibrary';
 import { dragPinBy, isInView, longPressMap, mapPinIds, mapPins, waitForMap } from './support/map';
 import { button, expect, expectAccessible, openTab, shown, test } from './support/test';
 
-const NAMES = { castle: 'Yumenagi Castle', lighthouse: "Cape Yunagi Lighthouse", cafe: "Kissa Minato" };
+const NAMES = { castle: 'Yumenagi Castle', lighthouse: 'Cape Yunagi Lighthouse', cafe: 'Kissa Minato' };
 const idsOf = (spots: string[]) => spots.map((id) => favoriteId('spot', id));
 
 /** Three favorites, and the group "Weekend" and the route "Stroll" of some of them. */
 async function givenFavorites(page: Page, members: string[] = []) {
   const now = Date.now();
-  let guest: Library = addFavorites(EMPTY_LIBRARY, Object.keys(NAMES).map((refId) => ({ kind: 'spot', refId })), now);
+  let guest: Library = addFavorites(
+    EMPTY_LIBRARY,
+    Object.keys(NAMES).map((refId) => ({ kind: 'spot', refId })),
+    now,
+  );
   if (members.length > 0) {
-    guest = saveGroup(guest, { id: uuid(1), name: 'Weekend', color: GROUP_COLORS.blue, favoriteIds: idsOf(members) }, now);
+    guest = saveGroup(
+      guest,
+      { id: uuid(1), name: 'Weekend', color: GROUP_COLORS.blue, favoriteIds: idsOf(members) },
+      now,
+    );
     guest = saveRoute(guest, { id: uuid(2), name: 'Stroll', mode: 'walk', stopIds: idsOf(members) }, now);
   }
   await page.addInitScript(
@@ -53,7 +71,9 @@ const dragWithFinger: Drag = async (page, target, by) => {
 };
 
 const memberOrder = (page: Page) =>
-  page.getByTestId(/^handle-/).evaluateAll((handles) => handles.map((handle) => handle.dataset.testid!.slice('handle-'.length)));
+  page
+    .getByTestId(/^handle-/)
+    .evaluateAll((handles) => handles.map((handle) => handle.dataset.testid!.slice('handle-'.length)));
 
 test('acceptance 4 and 5: from the empty state to a my spot with a row and a pin', async ({ page }) => {
   await page.goto('/favorites');
@@ -71,7 +91,9 @@ test('acceptance 4 and 5: from the empty state to a my spot with a row and a pin
   await page.reload();
   await expect(shown(page, 'Riverside bench')).toBeVisible();
   await openTab(page, 'Map');
-  await expect.poll(() => mapPins(page)).toContainEqual(expect.objectContaining({ label: 'Riverside bench', lat: expect.closeTo(lat, 5) }));
+  await expect
+    .poll(() => mapPins(page))
+    .toContainEqual(expect.objectContaining({ label: 'Riverside bench', lat: expect.closeTo(lat, 5) }));
 });
 
 test('acceptance 6: a new group shows only its own pins and rows, in view', async ({ page }) => {
@@ -88,16 +110,24 @@ test('acceptance 6: a new group shows only its own pins and rows, in view', asyn
   await expectAccessible(page);
   await button(page, 'Show on map').click();
   await expect.poll(async () => (await mapPinIds(page)).sort()).toEqual(['castle', 'lighthouse']);
-  await expect(page.getByTestId('spot-name').filter({ visible: true })).toHaveText([NAMES.castle, NAMES.lighthouse]);
+  await expect(page.getByTestId('spot-name').filter({ visible: true })).toHaveText([
+    NAMES.castle,
+    NAMES.lighthouse,
+  ]);
   await waitForMap(page);
   for (const pin of await mapPins(page)) await expect.poll(() => isInView(page, pin)).toBe(true);
 });
 
-for (const [pointer, drag] of [['mouse', dragWithMouse], ['finger', dragWithFinger]] as const) {
+for (const [pointer, drag] of [
+  ['mouse', dragWithMouse],
+  ['finger', dragWithFinger],
+] as const) {
   test.describe(`with a ${pointer}`, () => {
     test.use({ hasTouch: pointer === 'finger' });
 
-    test('acceptance 7: swiping a stop’s favorite away leaves its route incomplete, until that is undone', async ({ page }) => {
+    test('acceptance 7: swiping a stop’s favorite away leaves its route incomplete, until that is undone', async ({
+      page,
+    }) => {
       await givenFavorites(page, ['castle', 'cafe']);
       await page.goto('/favorites');
       await drag(page, shown(page, NAMES.castle), { x: -150, y: 0 });
@@ -121,13 +151,17 @@ for (const [pointer, drag] of [['mouse', dragWithMouse], ['finger', dragWithFing
       await page.goto(`/group?id=${uuid(1)}`);
       await expect.poll(() => memberOrder(page)).toEqual(order);
       await shown(page, 'Colour').hover();
-      await (pointer === 'mouse' ? page.mouse.wheel(0, 400) : drag(page, shown(page, '3 places'), { x: 0, y: -300 }));
+      await (pointer === 'mouse'
+        ? page.mouse.wheel(0, 400)
+        : drag(page, shown(page, '3 places'), { x: 0, y: -300 }));
       await expect(button(page, 'Choose favorites')).toBeInViewport();
     });
   });
 }
 
-test('a group becomes a route in the quickest order, with totals and legs that open Route', async ({ page }) => {
+test('a group becomes a route in the quickest order, with totals and legs that open Route', async ({
+  page,
+}) => {
   await givenFavorites(page, ['castle', 'lighthouse', 'cafe']);
   await page.goto(`/group?id=${uuid(1)}`);
   await button(page, 'Plan a route').click();
@@ -135,7 +169,8 @@ test('a group becomes a route in the quickest order, with totals and legs that o
   await expect(shown(page, /^Saves \d+ min/)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Create route').click();
-  for (const mode of ['walk', 'car']) await expect(page.getByTestId(`total-${mode}`)).toContainText(/\d+ min/);
+  for (const mode of ['walk', 'car'])
+    await expect(page.getByTestId(`total-${mode}`)).toContainText(/\d+ min/);
   await expectAccessible(page);
   await shown(page, `${NAMES.castle} → ${NAMES.cafe}`).click();
   await expect(page).toHaveURL(/\/directions\?.*leg=0/);
@@ -149,23 +184,29 @@ test('a group is exported as GPX, and its link opens cold in another browser', a
   const download = page.waitForEvent('download');
   await button(page, 'Export as GPX').click();
   const names = await page.evaluate(
-    (gpx) => [...new DOMParser().parseFromString(gpx, 'application/xml').querySelectorAll('name')].map((name) => name.textContent),
+    (gpx) =>
+      [...new DOMParser().parseFromString(gpx, 'application/xml').querySelectorAll('name')].map(
+        (name) => name.textContent,
+      ),
     await readFile(await (await download).path(), 'utf8'),
   );
   expect(names).toEqual(['<b>A & B</b>', NAMES.castle, NAMES.cafe]);
 
   await button(page, 'Share').click();
-  const receiver = await browser.newPage();
+  const receiver = await (await browser.newContext()).newPage();
   await receiver.goto(await page.getByRole('textbox', { name: 'Link' }).inputValue());
   await expect(shown(receiver, NAMES.cafe)).toBeVisible();
   await expectAccessible(receiver);
   await button(receiver, 'Save a copy').click();
   await expect(button(receiver, 'Show <b>A & B</b> on map')).toBeVisible();
-  await receiver.close();
+  await receiver.context().close();
 });
 
 test('the server accepts the longest link, and a longer one gets a message', async ({ page }) => {
-  const code = encodeGroup({ name: 'All', color: GROUP_COLORS.blue }, allPlaces(fullLibrary(200), catalogueOf([])));
+  const code = encodeGroup(
+    { name: 'All', color: GROUP_COLORS.blue },
+    allPlaces(fullLibrary(200), catalogueOf([])),
+  );
   await page.goto(`/shared-group?g=${code}`);
   await expect(shown(page, '200 places')).toBeVisible();
   await page.goto(`/shared-group?g=${'a'.repeat(LONGEST_GROUP_CODE + 1)}`);

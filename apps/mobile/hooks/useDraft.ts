@@ -10,7 +10,8 @@ import { useConfirmLeave } from './useConfirmLeave';
 interface DraftOptions<Fields> {
   /** The stored record, or a new one's first values. */
   base: Fields;
-  isNew: boolean;
+  /** There is something to store even with no edit, as for a new record. */
+  unsaved: boolean;
   /** The most characters in each typed field. `name` is required. */
   limits: { [Key in keyof Fields]?: number };
   store: (library: Library, fields: Fields, now: number) => Library;
@@ -30,7 +31,7 @@ export interface Draft<Fields> {
 /** A form over a record. Only edited fields are held, so a sync still shows in the others. */
 export function useDraft<Fields extends { name: string }>({
   base,
-  isNew,
+  unsaved,
   limits,
   store,
 }: DraftOptions<Fields>): Draft<Fields> {
@@ -60,7 +61,7 @@ export function useDraft<Fields extends { name: string }>({
     // The field may have scrolled out of sight.
     const [firstError] = Object.values<string | undefined>(errors);
     if (firstError) return showRefusal(firstError);
-    if ((changed || isNew) && !(await tryChange((library, now) => store(library, fields, now)))) return;
+    if ((changed || unsaved) && !(await tryChange((library, now) => store(library, fields, now)))) return;
     setEdits((current) => (current === edits ? {} : current));
     setAfter({ next });
   }

@@ -87,7 +87,9 @@ describe('my spots', () => {
     expectText('Riverside bench');
     expect(stored('mySpots')).toMatchObject([{ addressLabel: 'Near Test Station' }]);
     await restartApp('map');
-    expect(await mapPins()).toMatchObject([{ label: 'Riverside bench', lat: expect.closeTo(away(100).lat, 5) }]);
+    expect(await mapPins()).toMatchObject([
+      { label: 'Riverside bench', lat: expect.closeTo(away(100).lat, 5) },
+    ]);
   });
 
   test('a late address never replaces a typed one, and is offered after the pin moves', async () => {
@@ -101,7 +103,7 @@ describe('my spots', () => {
     expect(address()).toBe('Near Test Station');
   });
 
-  test('it saves offline, at the dragged position, with no address', async () => {
+  test('it saves offline, at the dragged position, and gets its address later', async () => {
     await launchApp('favorites');
     await setOnline(false);
     await tap('Add my spot');
@@ -110,6 +112,10 @@ describe('my spots', () => {
     await typeInto('Name', 'Bench');
     await tap('Save');
     expect(stored('mySpots')).toMatchObject([{ name: 'Bench', ...away(50) }]);
+    await setOnline(true);
+    await choose('Bench', 'Edit');
+    await tap('Save');
+    expect(stored('mySpots')).toMatchObject([{ addressLabel: 'Near Test Station' }]);
   });
 
   test('deleting asks first, and takes the favorite with it', async () => {

@@ -7,7 +7,18 @@ import { launchApp, moveTo, openTab, restartApp, setOnline, tap, typeInto, wait 
 import { rowNames } from './browse';
 import { device } from './device';
 import { away } from './fixtures';
-import { choose, expectText, givenFavorites, GROUP_ID, idsOf, LIBRARY_KEY, pickFavorites, ROUTE_ID, SPOTS, stored } from './library';
+import {
+  choose,
+  expectText,
+  givenFavorites,
+  GROUP_ID,
+  idsOf,
+  LIBRARY_KEY,
+  pickFavorites,
+  ROUTE_ID,
+  SPOTS,
+  stored,
+} from './library';
 import { isInView, layOutMap, mapPins } from './map';
 import { Refusal } from './standIn/calls';
 import { server } from './standIn/server';
@@ -22,7 +33,10 @@ describe('groups', () => {
     await pickFavorites('Castle', 'Pier');
     await tap('Show on map');
     const color = GROUP_COLORS.green;
-    expect(await mapPins()).toMatchObject([{ id: 'Castle', color }, { id: 'Pier', color }]);
+    expect(await mapPins()).toMatchObject([
+      { id: 'Castle', color },
+      { id: 'Pier', color },
+    ]);
     expect(rowNames()).toEqual(['Castle', 'Pier']);
     await tap('Leave group');
     expect(rowNames()).toHaveLength(4);
@@ -147,7 +161,8 @@ describe('my routes', () => {
     givenFavorites({ route: ['Castle', 'Pier', 'Garden'] });
     let failing = true;
     server.on('GET /route', (call, usual) => {
-      if (failing && call.params.mode === 'walk' && call.params.to.startsWith('35.033')) throw new Refusal(500, 'failed');
+      if (failing && call.params.mode === 'walk' && call.params.to.startsWith('35.033'))
+        throw new Refusal(500, 'failed');
       return usual(call);
     });
     await launchApp(`my-route?id=${ROUTE_ID}`);

@@ -1,4 +1,14 @@
-import { addFavorites, EMPTY_LIBRARY, type Library, remove, type Removed, restore, saveMySpot, saveSharedGroup, spotAsFavorite } from '@city-guide/core/library';
+import {
+  addFavorites,
+  EMPTY_LIBRARY,
+  type Library,
+  remove,
+  type Removed,
+  restore,
+  saveMySpot,
+  saveSharedGroup,
+  spotAsFavorite,
+} from '@city-guide/core/library';
 import { screen, within } from '@testing-library/react-native';
 import { changeLibrary, libraryDocument } from '@/stores/libraryStore';
 import { useSession } from '@/stores/sessionStore';
@@ -6,7 +16,16 @@ import { fullLibrary, mySpotNumbered, uuid } from '../../../packages/core/src/li
 import { launchApp, openTab, restartApp, tap, typeInto } from './app';
 import { device } from './device';
 import { HERE, NOW } from './fixtures';
-import { expectText, givenFavorites, GROUP_ID, idsOf, LIBRARY_KEY, SPOTS, stored, storeLibrary } from './library';
+import {
+  expectText,
+  givenFavorites,
+  GROUP_ID,
+  idsOf,
+  LIBRARY_KEY,
+  SPOTS,
+  stored,
+  storeLibrary,
+} from './library';
 import { resetStores } from './setup/stores';
 import { server } from './standIn/server';
 
@@ -27,9 +46,17 @@ test('interrupting storage at any write leaves the state before or after it', as
   let removed: Removed;
   const changes: ((library: Library) => Library)[] = [
     (library) => saveMySpot(library, mySpotNumbered(1), NOW),
-    (library) => ({ removed } = remove(library, { favorites: idsOf('Castle'), mySpots: [uuid(1)] }, NOW)).library,
+    (library) =>
+      ({ removed } = remove(library, { favorites: idsOf('Castle'), mySpots: [uuid(1)] }, NOW)).library,
     (library) => restore(library, removed, NOW),
-    (library) => saveSharedGroup(library, { id: uuid(2), name: 'Copy', color: '#000000' }, [SPOTS[3]!, { name: 'Bench', category: 'shop', ...HERE }], () => uuid(3), NOW),
+    (library) =>
+      saveSharedGroup(
+        library,
+        { id: uuid(2), name: 'Copy', color: '#000000' },
+        [SPOTS[3]!, { name: 'Bench', category: 'shop', ...HERE }],
+        () => uuid(3),
+        NOW,
+      ),
   ];
   givenFavorites({ group: ['Castle', 'Pier'], route: ['Castle', 'Pier'] });
   for (const change of changes) {
@@ -53,7 +80,9 @@ test('interrupting storage at any write leaves the state before or after it', as
 
 test('changes made at once, even before the library is read, are all kept, each for its owner', async () => {
   givenFavorites();
-  await Promise.all([1, 2, 3].map((n) => changeLibrary((library, now) => saveMySpot(library, mySpotNumbered(n), now))));
+  await Promise.all(
+    [1, 2, 3].map((n) => changeLibrary((library, now) => saveMySpot(library, mySpotNumbered(n), now))),
+  );
   useSession.setState({ ownerId: 'someone' });
   await changeLibrary((library, now) => addFavorites(library, [spotAsFavorite(SPOTS[3]!)], now));
   expect(stored('favorites')).toHaveLength(6);
@@ -107,7 +136,10 @@ test('each limit says what to do', async () => {
   await launchApp('spots/Castle');
   await tap('Add Castle to favorites');
   expectText('You can keep up to 200 favorites. Delete some to make room.');
-  for (const [path, limit] of [['group', '20 groups'], ['my-route', '30 routes']] as const) {
+  for (const [path, limit] of [
+    ['group', '20 groups'],
+    ['my-route', '30 routes'],
+  ] as const) {
     await restartApp(path);
     await typeInto('Name', 'One more');
     await tap('Save');

@@ -31,7 +31,7 @@ function GroupForm({ id, record, isStored, members }: Edited<'groups'> & { membe
   }));
   const { fields, edit, errors, saveThen, leaveAfter } = useDraft<GroupDraft>({
     base: record ?? blank,
-    isNew: !isStored,
+    unsaved: !isStored,
     limits: { name: TEXT_LIMITS.groupName },
     store: saveGroup,
   });

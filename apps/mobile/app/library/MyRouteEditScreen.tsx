@@ -24,7 +24,7 @@ function RouteForm({ id, record, isStored, stop }: Edited<'routes'> & { stop?: s
   const [blank] = useState<RouteDraft>({ id, name: '', mode: 'walk', stopIds: stop ? [stop] : [] });
   const { fields, edit, errors, saveThen, leaveAfter } = useDraft<RouteDraft>({
     base: record ?? blank,
-    isNew: !isStored,
+    unsaved: !isStored,
     limits: { name: TEXT_LIMITS.routeName },
     store: saveRoute,
   });

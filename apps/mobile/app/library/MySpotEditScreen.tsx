@@ -45,10 +45,10 @@ function MySpotForm({ id, record, isStored, start }: Edited<'mySpots'> & { start
     lng: start.lng,
   });
   const [pin, setPin] = useState<LatLng>();
-  const lookup = useAddressLookup(pin ?? (record?.addressLabel ? null : blank));
+  const lookup = useAddressLookup(pin ?? (record?.addressLabel === undefined ? blank : null));
   const { fields, edit, errors, saveThen, leaveAfter } = useDraft<MySpotDraft>({
     base: record ?? blank,
-    isNew: !isStored,
+    unsaved: !isStored || (record?.addressLabel === undefined && lookup.label !== undefined),
     limits: LIMITS,
     store: (library, draft, now) =>
       saveMySpot(library, { ...draft, addressLabel: draft.addressLabel ?? lookup.label }, now),
@@ -99,11 +99,7 @@ function MySpotForm({ id, record, isStored, start }: Edited<'mySpots'> & { start
           onPress={movePin}
         />
       </View>
-      <ScrollView
-        style={styles.form}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fields}
-      >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
         <Text size="caption" color="textSecondary">
           {t('library.mySpot.pinHint')}
         </Text>
@@ -179,10 +175,9 @@ export function MySpotEditScreen({
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 2 },
+  map: { height: '36%' },
   /** It gives its room to the keyboard, and stays loaded. */
   foldedMap: { height: 1, overflow: 'hidden' },
-  form: { flex: 3 },
   fields: { padding: space.lg, paddingTop: space.sm, gap: space.md },
   half: { flex: 1 },
 });

@@ -108,7 +108,6 @@ function Preview({ group, code }: { group: SharedGroup; code: string }): ReactEl
         <CityMap pins={pins} initialFit={members.length > 0 ? members : undefined} />
       </View>
       <FlatList
-        style={styles.list}
         tabIndex={0}
         data={members}
         renderItem={({ item }) => <MemberRow member={item} />}
@@ -155,8 +154,7 @@ export function SharedGroupScreen({
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 2 },
-  list: { flex: 3 },
+  map: { height: '36%' },
   inset: { paddingHorizontal: space.lg },
   button: { flex: 1, paddingHorizontal: space.sm },
 });

@@ -60,7 +60,8 @@ export function PlaceSummary({ place, groups = [], number }: PlaceSummaryProps):
 const styles = StyleSheet.create({
   thumbnail: { width: size.field, height: size.field, borderRadius: radius.md },
   groups: {
-    maxWidth: '100%',
+    flex: 1,
+    minWidth: size.row,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -84,7 +84,7 @@ export function saveMySpot(library: Library, draft: MySpotDraft, now: number): L
     ...draft,
     name: draft.name.trim(),
     memo: draft.memo.trim(),
-    addressLabel: draft.addressLabel?.trim() || undefined,
+    addressLabel: draft.addressLabel?.trim(),
   });
   const before = liveRecord(library, 'mySpots', fields.id);
   const favorite = before && findFavorite(library, 'myspot', fields.id);

@@ -20,6 +20,7 @@ export type TextProblem = 'required' | 'tooLong' | 'unusable';
 export function textProblem(typed: string, limit: number, required = true): TextProblem | undefined {
   const text = typed.trim();
   if (text === '') return required ? 'required' : undefined;
-  const { error } = typedText(limit).safeParse(text);
-  return error && (error.issues[0]?.code === 'invalid_format' ? 'unusable' : 'tooLong');
+  if (text.includes('\0')) return 'unusable';
+  // Short text cannot be too long, and skipping the schema for it keeps a link of 200 names quick to check.
+  return text.length <= limit || typedText(limit).safeParse(text).success ? undefined : 'tooLong';
 }

@@ -2,10 +2,38 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { LIBRARY_KINDS, LIBRARY_LIMITS, ROUTE_STOPS } from '../wire';
 import {
-  addFavorites, addStop, duplicateGroup, EMPTY_LIBRARY, favoriteId, favoritesNamed, GROUP_COLORS, isLive, type Library, librarySchema, LimitError,
-  liveFavorites, liveRecords, remove, type Removed, restore, saveGroup, saveMySpot, saveRoute, type Selection, setMembership, spotAsFavorite,
+  addFavorites,
+  addStop,
+  duplicateGroup,
+  EMPTY_LIBRARY,
+  favoriteId,
+  favoritesNamed,
+  GROUP_COLORS,
+  isLive,
+  type Library,
+  librarySchema,
+  LimitError,
+  liveFavorites,
+  liveRecords,
+  remove,
+  type Removed,
+  restore,
+  saveGroup,
+  saveMySpot,
+  saveRoute,
+  type Selection,
+  setMembership,
+  spotAsFavorite,
 } from '.';
-import { FIRST_GROUP, FIRST_ROUTE, fullLibrary, mySpotNumbered, spotNumbered, START, uuid } from './testLibrary';
+import {
+  FIRST_GROUP,
+  FIRST_ROUTE,
+  fullLibrary,
+  mySpotNumbered,
+  spotNumbered,
+  START,
+  uuid,
+} from './testLibrary';
 
 interface World {
   library: Library;
@@ -30,16 +58,26 @@ const selection: fc.Arbitrary<Selection> = fc.oneof(
   fc.record({ favorites, groups: fc.tuple(group), routes: fc.tuple(route) }),
 );
 
-const changing = <Input>(input: fc.Arbitrary<Input>, change: (library: Library, input: Input, now: number) => Library) =>
-  input.map((value): Step => (world, now) => ({ ...world, library: change(world.library, value, now) }));
+const changing = <Input>(
+  input: fc.Arbitrary<Input>,
+  change: (library: Library, input: Input, now: number) => Library,
+) => input.map((value): Step => (world, now) => ({ ...world, library: change(world.library, value, now) }));
 
 const step: fc.Arbitrary<Step> = fc.oneof(
-  changing(fc.array(number, { maxLength: 4 }), (library, ns, now) => addFavorites(library, ns.map(spotNumbered).map(spotAsFavorite), now)),
+  changing(fc.array(number, { maxLength: 4 }), (library, ns, now) =>
+    addFavorites(library, ns.map(spotNumbered).map(spotAsFavorite), now),
+  ),
   changing(number, (library, n, now) => saveMySpot(library, mySpotNumbered(n), now)),
-  changing(fc.record({ id: group, favoriteIds: favorites }), (library, draft, now) => saveGroup(library, { ...draft, name: 'Day', color: GROUP_COLORS.teal }, now)),
-  changing(fc.tuple(group, favorites, fc.boolean()), (library, input, now) => setMembership(library, ...input, now)),
+  changing(fc.record({ id: group, favoriteIds: favorites }), (library, draft, now) =>
+    saveGroup(library, { ...draft, name: 'Day', color: GROUP_COLORS.teal }, now),
+  ),
+  changing(fc.tuple(group, favorites, fc.boolean()), (library, input, now) =>
+    setMembership(library, ...input, now),
+  ),
   changing(fc.tuple(group, group), (library, ids, now) => duplicateGroup(library, ...ids, now)),
-  changing(fc.record({ id: route, stopIds: favorites }), (library, draft, now) => saveRoute(library, { ...draft, name: 'Walk', mode: 'walk' }, now)),
+  changing(fc.record({ id: route, stopIds: favorites }), (library, draft, now) =>
+    saveRoute(library, { ...draft, name: 'Walk', mode: 'walk' }, now),
+  ),
   changing(fc.tuple(route, favorite), (library, ids, now) => addStop(library, ...ids, now)),
   selection.map((chosen): Step => (world, now) => {
     const { library, removed } = remove(world.library, chosen, now);
@@ -52,11 +90,18 @@ const step: fc.Arbitrary<Step> = fc.oneof(
 );
 
 // The clock jumps both ways.
-const steps = fc.array(fc.tuple(step, fc.integer({ min: START - 5000, max: START + 5000 })), { maxLength: 30, size: 'max' });
+const steps = fc.array(fc.tuple(step, fc.integer({ min: START - 5000, max: START + 5000 })), {
+  maxLength: 30,
+  size: 'max',
+});
 const start = fc.constantFrom(EMPTY_LIBRARY, EMPTY_LIBRARY, EMPTY_LIBRARY, fullLibrary(3, 1));
 const RUNS = { seed: 5, numRuns: 100 };
 
-function play(library: Library, sequence: [Step, number][], check = (_before: Library, _after: Library) => {}) {
+function play(
+  library: Library,
+  sequence: [Step, number][],
+  check = (_before: Library, _after: Library) => {},
+) {
   let world: World = { library, undoable: [] };
   for (const [next, now] of sequence) {
     const before = world.library;
@@ -73,8 +118,15 @@ function play(library: Library, sequence: [Step, number][], check = (_before: Li
 function expectRules(library: Library) {
   const held = liveRecords(library, 'favorites');
   expect(new Set(held.map(({ kind, refId }) => `${kind}:${refId}`)).size).toBe(held.length);
-  expect(held.filter(({ kind }) => kind === 'myspot').map(({ refId }) => refId).sort()).toEqual(
-    liveRecords(library, 'mySpots').map(({ id }) => id).sort(),
+  expect(
+    held
+      .filter(({ kind }) => kind === 'myspot')
+      .map(({ refId }) => refId)
+      .sort(),
+  ).toEqual(
+    liveRecords(library, 'mySpots')
+      .map(({ id }) => id)
+      .sort(),
   );
   for (const kind of ['favorites', 'groups', 'routes'] as const)
     expect(liveRecords(library, kind).length).toBeLessThanOrEqual(LIBRARY_LIMITS[kind]);
@@ -106,13 +158,21 @@ test('every change is stamped later than what it replaces, and queued for the se
     }
   };
   fc.assert(
-    fc.property(start, steps, (library, sequence) => void play({ ...library, unsent: EMPTY_LIBRARY.unsent }, sequence, check)),
+    fc.property(
+      start,
+      steps,
+      (library, sequence) => void play({ ...library, unsent: EMPTY_LIBRARY.unsent }, sequence, check),
+    ),
     RUNS,
   );
 });
 
 const withoutStamps = (library: Library) =>
-  LIBRARY_KINDS.map((kind) => Object.values(library[kind]).filter(isLive).map(({ updatedAt, ...record }) => record));
+  LIBRARY_KINDS.map((kind) =>
+    Object.values(library[kind])
+      .filter(isLive)
+      .map(({ updatedAt, ...record }) => record),
+  );
 
 test('undo restores exactly, memberships and order included', () => {
   fc.assert(

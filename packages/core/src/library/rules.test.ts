@@ -1,9 +1,44 @@
 import { expect, test } from 'vitest';
 import {
-  addFavorites, addStop, byName, duplicateGroup, EMPTY_LIBRARY, favoriteId, favoritesNamed, GROUP_COLORS, isReadyToStart, LimitError, liveFavorites,
-  liveRecord, liveRecords, minutesSaved, nextGroupColor, put, remove, restore, saveGroup, saveMySpot, saveRoute, searchPlaces, spotAsFavorite, textProblem, toStop, totalOf, isAvailable,
+  addFavorites,
+  addStop,
+  byName,
+  duplicateGroup,
+  EMPTY_LIBRARY,
+  favoriteId,
+  favoritesNamed,
+  GROUP_COLORS,
+  isReadyToStart,
+  LimitError,
+  liveFavorites,
+  liveRecord,
+  liveRecords,
+  minutesSaved,
+  nextGroupColor,
+  put,
+  remove,
+  restore,
+  saveGroup,
+  saveMySpot,
+  saveRoute,
+  searchPlaces,
+  spotAsFavorite,
+  textProblem,
+  toStop,
+  totalOf,
+  isAvailable,
 } from '.';
-import { allPlaces, catalogueOf, FIRST_GROUP, FIRST_ROUTE, fullLibrary, mySpotNumbered, spotNumbered, START, uuid } from './testLibrary';
+import {
+  allPlaces,
+  catalogueOf,
+  FIRST_GROUP,
+  FIRST_ROUTE,
+  fullLibrary,
+  mySpotNumbered,
+  spotNumbered,
+  START,
+  uuid,
+} from './testLibrary';
 
 const spots = [0, 1, 2].map(spotNumbered);
 const [a, b, c] = spots.map(({ id }) => favoriteId('spot', id)) as [string, string, string];
@@ -38,7 +73,11 @@ test('a library that a merge took past a limit can still be edited', () => {
 });
 
 test('a later heart does not return a favorite to its groups', () => {
-  const again = addFavorites(remove(grouped, { favorites: [b] }, START).library, [spotAsFavorite(spots[1]!)], START);
+  const again = addFavorites(
+    remove(grouped, { favorites: [b] }, START).library,
+    [spotAsFavorite(spots[1]!)],
+    START,
+  );
   expect(liveRecord(again, 'groups', day.id)?.favoriteIds).toEqual([a, c]);
 });
 
@@ -49,12 +88,20 @@ test('deleting a group keeps its favorites', () => {
 test('undo keeps what was changed in between', () => {
   const { library, removed } = remove(grouped, { favorites: [b] }, START);
   const edited = saveGroup(library, { ...day, name: 'Sunday', favoriteIds: [c, a] }, START);
-  expect(liveRecord(restore(edited, removed, START), 'groups', day.id)).toMatchObject({ name: 'Sunday', favoriteIds: [c, b, a] });
+  expect(liveRecord(restore(edited, removed, START), 'groups', day.id)).toMatchObject({
+    name: 'Sunday',
+    favoriteIds: [c, b, a],
+  });
 });
 
 test('readers skip what a merge leaves dangling', () => {
   const own = favoriteId('myspot', uuid(0));
-  const orphaned = put(saveMySpot(three, mySpotNumbered(0), START), 'mySpots', [{ id: uuid(0), deleted: true }], START);
+  const orphaned = put(
+    saveMySpot(three, mySpotNumbered(0), START),
+    'mySpots',
+    [{ id: uuid(0), deleted: true }],
+    START,
+  );
   expect(favoritesNamed(orphaned, [own, a, uuid(77), a, 'constructor']).map(({ id }) => id)).toEqual([a]);
   expect(liveRecord(orphaned, 'groups', 'constructor')).toBeUndefined();
 });
@@ -73,11 +120,20 @@ test.each([
 test('a copy gets a free name that fits', () => {
   const long = saveGroup(three, { ...day, name: '🇯🇵'.repeat(30) }, START);
   const twice = duplicateGroup(duplicateGroup(long, day.id, uuid(1), START), uuid(1), uuid(2), START);
-  expect(liveRecords(twice, 'groups').slice(1).map(({ name }) => name)).toEqual([`${'🇯🇵'.repeat(26)} (2)`, `${'🇯🇵'.repeat(26)} (3)`]);
+  expect(
+    liveRecords(twice, 'groups')
+      .slice(1)
+      .map(({ name }) => name),
+  ).toEqual([`${'🇯🇵'.repeat(26)} (2)`, `${'🇯🇵'.repeat(26)} (3)`]);
 });
 
 test('groups are listed with their numbers in order, and a new one gets an unused colour', () => {
-  const groups = ['Day 10', 'day ２', 'Day 1'].map((name, n) => ({ ...day, id: uuid(n), name, updatedAt: '' }));
+  const groups = ['Day 10', 'day ２', 'Day 1'].map((name, n) => ({
+    ...day,
+    id: uuid(n),
+    name,
+    updatedAt: '',
+  }));
   expect(byName(groups).map(({ name }) => name)).toEqual(['Day 1', 'day ２', 'Day 10']);
   expect(nextGroupColor(grouped)).toBe(GROUP_COLORS.blue);
 });
@@ -91,7 +147,9 @@ test('a route passes over an unpublished stop, and waits for one that is not dow
 
 test('a stop is at the entrance', () => {
   const entrance = { lat: 1, lng: 2 };
-  const stops = allPlaces(three, catalogueOf([{ ...spots[0]!, entrance }])).filter(isAvailable).map(toStop);
+  const stops = allPlaces(three, catalogueOf([{ ...spots[0]!, entrance }]))
+    .filter(isAvailable)
+    .map(toStop);
   expect(stops).toMatchObject([entrance]);
 });
 

@@ -1,10 +1,33 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import type { MySpot } from '../wire';
 import {
-  decodeGroup, EMPTY_LIBRARY, encodeGroup, favoritesNamed, GROUP_COLORS, gpxFileName, LimitError, liveFavorites, liveRecord, liveRecords,
-  LONGEST_GROUP_CODE, saveMySpot, saveSharedGroup, textProblem, toGpx,
+  decodeGroup,
+  EMPTY_LIBRARY,
+  encodeGroup,
+  favoritesNamed,
+  GROUP_COLORS,
+  gpxFileName,
+  isAvailable,
+  LimitError,
+  liveFavorites,
+  liveRecord,
+  liveRecords,
+  LONGEST_GROUP_CODE,
+  saveMySpot,
+  saveSharedGroup,
+  textProblem,
+  toGpx,
 } from '.';
-import { allPlaces, catalogueOf, fullLibrary, mySpotNumbered, spotNumbered, START, uuid } from './testLibrary';
+import {
+  allPlaces,
+  catalogueOf,
+  fullLibrary,
+  mySpotNumbered,
+  spotNumbered,
+  START,
+  uuid,
+} from './testLibrary';
 
 const look = { name: '1日目 <&?#%>', color: GROUP_COLORS.pink };
 const spot = spotNumbered(0);
@@ -15,7 +38,9 @@ const sender = saveSharedGroup(EMPTY_LIBRARY, { ...look, id: uuid(1) }, [spot, b
 const code = encodeGroup(look, allPlaces(sender, catalogueOf([spot])))!;
 
 test('any name comes through a link unchanged, in characters that need no escaping', () => {
-  const names = fc.string({ unit: 'binary', minLength: 1, maxLength: 30 }).filter((name) => !textProblem(name, 30));
+  const names = fc
+    .string({ unit: 'binary', minLength: 1, maxLength: 30 })
+    .filter((name) => !textProblem(name, 30));
   fc.assert(
     fc.property(names, (name) => {
       const own = saveMySpot(EMPTY_LIBRARY, { ...mySpotNumbered(0), ...bench, name }, START);
@@ -34,7 +59,8 @@ test('a link holds 200 own places with the longest names, and no memo, address o
 });
 
 test('an unpublished spot stays out of a link, and one that is only not downloaded stays in', () => {
-  const shared = (complete: boolean) => decodeGroup(encodeGroup(look, allPlaces(sender, { ...catalogueOf([]), complete }))!);
+  const shared = (complete: boolean) =>
+    decodeGroup(encodeGroup(look, allPlaces(sender, { ...catalogueOf([]), complete }))!);
   expect(shared(true)).toHaveProperty('members', [bench]);
   expect(shared(false)).toHaveProperty('members', [spot.id, bench]);
 });
@@ -45,13 +71,28 @@ test('a link that is cut anywhere is damaged, and an altered one never reads as 
     expect(decodeGroup(code.slice(0, at))).toBe('damaged');
     expect(['damaged', whole]).toContainEqual(decodeGroup(`${code.slice(0, at)}Q${code.slice(at + 1)}`));
   }
-  fc.assert(fc.property(fc.string({ unit: 'binary' }), (text) => decodeGroup(text) === 'damaged'), { seed: 5 });
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary' }), (text) => decodeGroup(text) === 'damaged'),
+    { seed: 5 },
+  );
 });
 
 test('a link with a sound checksum is still checked field by field', () => {
   const places = allPlaces(sender, catalogueOf([spot]));
   for (const bad of [{ color: 'url(x)' }, { name: ' ' }, { name: 'x'.repeat(31) }])
     expect(decodeGroup(encodeGroup({ ...look, ...bad }, places)!)).toBe('damaged');
+  const own = places.filter(isAvailable)[1]!;
+  for (const bad of [
+    { name: '' },
+    { name: 'a\0' },
+    { name: 'x'.repeat(41) },
+    { lat: 91 },
+    { lng: NaN },
+    { category: 'bar' },
+  ]) {
+    const mySpot = { ...own.mySpot, ...bad } as MySpot;
+    expect(decodeGroup(encodeGroup(look, [{ ...own, mySpot }])!)).toBe('damaged');
+  }
 });
 
 test('too much for a link is refused at both ends', () => {
@@ -69,7 +110,8 @@ test('saving a copy keeps the order, and adds no place twice', () => {
 });
 
 test('a copy that does not fit is refused whole', () => {
-  const save = () => saveSharedGroup(fullLibrary(0, 1), { ...look, id: uuid(2) }, [bench, spotNumbered(900)], newId, START);
+  const save = () =>
+    saveSharedGroup(fullLibrary(0, 1), { ...look, id: uuid(2) }, [bench, spotNumbered(900)], newId, START);
   expect(save).toThrow(new LimitError('favorites'));
 });
 

@@ -1,9 +1,18 @@
 import { decode, encodeURI as encodeUrlSafe } from 'js-base64';
 import * as z from 'zod';
 import { toIso } from '../time';
-import { groupSchema, idSchema, LIBRARY_LIMITS, type MySpot, mySpotSchema, type Spot } from '../wire';
+import {
+  CATEGORIES,
+  groupSchema,
+  idSchema,
+  LIBRARY_LIMITS,
+  type MySpot,
+  type Spot,
+  TEXT_LIMITS,
+} from '../wire';
 import { addFavorites, findFavorite, type NewFavorite, spotAsFavorite } from './favorites';
 import { type GroupDraft, saveGroup } from './groups';
+import { textProblem } from './limits';
 import { isAvailable, type SavedPlace } from './places';
 import { type Library, liveRecords, put } from './state';
 
@@ -19,13 +28,25 @@ export interface SharedGroup extends Pick<GroupDraft, 'name' | 'color'> {
   members: (string | SharedPlace)[];
 }
 
-const { name, category, lat, lng } = mySpotSchema.shape;
 const payloadSchema = z.tuple([
   z.literal(CODE_FORMAT),
-  groupSchema.shape.name,
+  groupSchema.shape.name.refine((name) => name.trim() !== ''),
   groupSchema.shape.color,
-  z.array(z.union([idSchema, z.tuple([name, category, lat, lng])])).min(1),
+  z.array(z.unknown()).min(1),
 ]);
+
+const isDegrees = (value: unknown, most: number): value is number =>
+  typeof value === 'number' && Math.abs(value) <= most;
+
+/** Null if it is malformed. A union of schemas here would cost several times as much. */
+function readMember(member: unknown): string | SharedPlace | null {
+  if (!Array.isArray(member)) return idSchema.safeParse(member).data ?? null;
+  const [name, category, lat, lng] = member;
+  const named = typeof name === 'string' && !textProblem(name, TEXT_LIMITS.mySpotName);
+  return named && CATEGORIES.includes(category) && isDegrees(lat, 90) && isDegrees(lng, 180)
+    ? { name: name.trim(), category, lat, lng }
+    : null;
+}
 
 /** FNV-1a. It tells a link that a messenger has cut or altered from a whole one; it is no signature. */
 function checksum(text: string): string {
@@ -67,16 +88,12 @@ function readPayload(code: string): unknown {
 
 export function decodeGroup(code: string): SharedGroup | 'damaged' | 'oversized' {
   if (code.length > LONGEST_GROUP_CODE) return 'oversized';
-  const payload = readPayload(code);
-  if (Array.isArray(payload) && payload[3]?.length > LIBRARY_LIMITS.favorites) return 'oversized';
-  const { data } = payloadSchema.safeParse(payload);
-  if (!data || data[1].trim() === '') return 'damaged';
-  const members = [...new Set(data[3])].map((member) =>
-    typeof member === 'string'
-      ? member
-      : { name: member[0], category: member[1], lat: member[2], lng: member[3] },
-  );
-  return { name: data[1], color: data[2], members };
+  const { data } = payloadSchema.safeParse(readPayload(code));
+  if (!data) return 'damaged';
+  const [, name, color, listed] = data;
+  if (listed.length > LIBRARY_LIMITS.favorites) return 'oversized';
+  const members = [...new Set(listed)].map(readMember);
+  return members.every((member) => member !== null) ? { name, color, members } : 'damaged';
 }
 
 const samePlaceKey = (place: SharedPlace): string =>

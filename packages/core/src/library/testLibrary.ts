@@ -55,11 +55,20 @@ export function fullLibrary(mySpots: number, room = 0): Library {
   for (const number of count(mySpots)) library = saveMySpot(library, mySpotNumbered(number), START);
   const favoriteIds = liveFavorites(library).map(({ id }) => id);
   for (const number of count(LIBRARY_LIMITS.groups - room)) {
-    const group = { id: uuid(FIRST_GROUP + number), name: `${number}日目`, color: GROUP_COLORS.blue, favoriteIds };
+    const group = {
+      id: uuid(FIRST_GROUP + number),
+      name: `${number}日目`,
+      color: GROUP_COLORS.blue,
+      favoriteIds,
+    };
     library = saveGroup(library, group, START);
   }
   const stopIds = favoriteIds.slice(0, ROUTE_STOPS.max);
   for (const number of count(LIBRARY_LIMITS.routes - room))
-    library = saveRoute(library, { id: uuid(FIRST_ROUTE + number), name: `散歩${number}`, mode: 'walk', stopIds }, START);
+    library = saveRoute(
+      library,
+      { id: uuid(FIRST_ROUTE + number), name: `散歩${number}`, mode: 'walk', stopIds },
+      START,
+    );
   return library;
 }
