@@ -16,7 +16,7 @@ export const route = defineTexts(
     endsShort: '道は目的地の手前{{distance}}で終わります。',
     unavailable: '利用できません',
     failure: {
-      offline: 'ルートの検索にはネット接続が必要です。つながると自動で検索します。',
+      offline: 'つながると自動で検索します。',
       outside_area: '出発地または目的地が、案内できる範囲の外にあります。',
       no_route: 'ルートが見つかりません。出発地か目的地の近くに、通れる道がないようです。',
       unavailable: 'ルートを取得できませんでした。',
@@ -62,7 +62,7 @@ export const route = defineTexts(
     endsShort: 'The road ends {{distance}} short of the destination.',
     unavailable: 'Unavailable',
     failure: {
-      offline: 'Routes are found online. This one will load as soon as you are connected.',
+      offline: 'The route will load once you are online.',
       outside_area: 'The start or the destination is outside the area that this guide covers.',
       no_route: 'No route was found. There may be no usable road near the start or the destination.',
       unavailable: 'The route could not be loaded.',

@@ -44,5 +44,6 @@ export async function announce(
     (event) => event.type === 'cue' && (event.cue.stage !== 'now' || event.cue.step.maneuver === 'depart'),
   );
   if (!canWait) await hush();
-  Speech.speak(words, { language: VOICES[currentLanguage()] });
+  // With a session of its own, iOS lowers any music while it speaks.
+  Speech.speak(words, { language: VOICES[currentLanguage()], useApplicationAudioSession: false });
 }

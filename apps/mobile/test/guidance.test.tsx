@@ -10,7 +10,7 @@ import { navigationRef } from '@/utils/navigation';
 import { launchApp, moveTo, openLink, restartApp, setOnline, tap, wait } from './app';
 import { device } from './device';
 import { aSpot, away, CITY } from './fixtures';
-import { mapCamera, mapLines, panMap, userMarker } from './map';
+import { isInView, mapCamera, mapLines, panMap, userMarker } from './map';
 import { server } from './standIn/server';
 
 type Corner = [north: number, east: number];
@@ -202,6 +202,7 @@ test('where the road ends short of the pin, it says what remains', async () => {
   await go([60, 0], [60, 50], 5);
   expect(screen.getByText('End of route')).toBeOnTheScreen();
   expect(screen.getByText('Castle is 200 m to the north')).toBeOnTheScreen();
+  expect(await isInView(away(260, 50))).toBe(true);
   expect(screen.getByRole('button', { name: 'Back to spot details' })).toBeOnTheScreen();
 });
 

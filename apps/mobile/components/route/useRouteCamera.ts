@@ -14,10 +14,12 @@ export type CameraAim = 'whole' | 'user' | 'free';
 
 function followUser(camera: MapCamera | null, guiding: boolean): () => void {
   const moveToTraveller = (): void => {
-    const { trip, simulation } = useTrip.getState();
+    const { trip, guidance, simulation } = useTrip.getState();
     const traveller = TRAVELLER.get();
     if (!trip || !traveller) return;
-    const { mode } = trip.legs[0];
+    const { mode, to } = trip.legs[0];
+    // With no line left to follow, the map shows where the destination lies, north up.
+    if (guidance?.ending === 'routeEnded') return camera?.fit([traveller, to]);
     const durationMs = simulation === 'off' ? 1000 : SIMULATED_SECOND_MS[mode];
     camera?.moveTo(traveller, { zoom: ZOOMS[mode], bearing: traveller.headingDeg ?? undefined, durationMs });
   };
