@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { showRefusal, tryChange } from '@/stores/libraryActions';
+import { showToast } from '@/utils/toast';
 import { useConfirmLeave } from './useConfirmLeave';
 
 interface DraftOptions<Fields> {
@@ -24,6 +25,8 @@ export interface Draft<Fields> {
   errors: { [Key in keyof Fields]?: string };
   /** Saves what there is to save, and goes on only if that worked. */
   saveThen: (next: () => void) => Promise<void>;
+  /** Saves, says so, and goes back or elsewhere. */
+  saveAndLeave: (leave?: () => void) => Promise<void>;
   /** Leaves with no question about edits, if the deletion happens. */
   leaveAfter: (deletion: Promise<boolean>) => Promise<void>;
 }
@@ -66,6 +69,12 @@ export function useDraft<Fields extends { name: string }>({
     setAfter({ next });
   }
 
+  const saveAndLeave = (leave = (): void => navigation.goBack()): Promise<void> =>
+    saveThen(() => {
+      leave();
+      showToast(t('library.saved', { name: fields.name.trim() }));
+    });
+
   async function leaveAfter(deletion: Promise<boolean>): Promise<void> {
     if (!(await deletion)) return;
     abandon();
@@ -77,6 +86,7 @@ export function useDraft<Fields extends { name: string }>({
     edit: (change) => setEdits((current) => ({ ...current, ...change })),
     errors: tried ? errors : {},
     saveThen,
+    saveAndLeave,
     leaveAfter,
   };
 }

@@ -1,6 +1,6 @@
 import { type GroupDraft, nextGroupColor, saveGroup } from '@city-guide/core/library';
 import { TEXT_LIMITS } from '@city-guide/core/wire';
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,11 +17,9 @@ import { useDraft } from '@/hooks/useDraft';
 import { usePlaces } from '@/hooks/useLibraryPlaces';
 import { deleteWithUndo } from '@/stores/libraryActions';
 import { useLibrary } from '@/stores/libraryStore';
-import { showToast } from '@/utils/toast';
 
 function GroupForm({ id, record, isStored, members }: Edited<'groups'> & { members?: string }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const library = useLibrary();
   const [blank] = useState(() => ({
     id,
@@ -29,7 +27,7 @@ function GroupForm({ id, record, isStored, members }: Edited<'groups'> & { membe
     color: nextGroupColor(library),
     favoriteIds: members?.split(',') ?? [],
   }));
-  const { fields, edit, errors, saveThen, leaveAfter } = useDraft<GroupDraft>({
+  const { fields, edit, errors, saveThen, saveAndLeave, leaveAfter } = useDraft<GroupDraft>({
     base: record ?? blank,
     unsaved: !isStored,
     limits: { name: TEXT_LIMITS.groupName },
@@ -44,10 +42,6 @@ function GroupForm({ id, record, isStored, members }: Edited<'groups'> & { membe
     danger: true,
     onPress: () => leaveAfter(deleteWithUndo({ groups: [id] }, record?.name ?? '')),
   };
-  const finish = (): void => {
-    navigation.goBack();
-    showToast(t('library.saved', { name: fields.name.trim() }));
-  };
 
   return (
     <Screen
@@ -59,7 +53,7 @@ function GroupForm({ id, record, isStored, members }: Edited<'groups'> & { membe
           <Button
             kind={showOnMap ? 'secondary' : 'primary'}
             label={t('common.save')}
-            onPress={() => saveThen(finish)}
+            onPress={() => saveAndLeave()}
             style={styles.grow}
           />
           {showOnMap && <Button {...afterSaving(showOnMap)} style={styles.grow} />}

@@ -16,13 +16,12 @@ import { TextField } from '@/components/TextField';
 import { useDraft } from '@/hooks/useDraft';
 import { usePlaces } from '@/hooks/useLibraryPlaces';
 import { deleteWithUndo } from '@/stores/libraryActions';
-import { showToast } from '@/utils/toast';
 
 function RouteForm({ id, record, isStored, stop }: Edited<'routes'> & { stop?: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blank] = useState<RouteDraft>({ id, name: '', mode: 'walk', stopIds: stop ? [stop] : [] });
-  const { fields, edit, errors, saveThen, leaveAfter } = useDraft<RouteDraft>({
+  const { fields, edit, errors, saveThen, saveAndLeave, leaveAfter } = useDraft<RouteDraft>({
     base: record ?? blank,
     unsaved: !isStored,
     limits: { name: TEXT_LIMITS.routeName },
@@ -33,10 +32,6 @@ function RouteForm({ id, record, isStored, stop }: Edited<'routes'> & { stop?: s
   const waiting = places.some(({ status }) => status === 'waiting');
   const openRoute = (where: { leg: number } | { start: true }): unknown =>
     saveThen(() => navigation.navigate('Route', { myRouteId: id, ...where }));
-  const finish = (): void => {
-    navigation.goBack();
-    showToast(t('library.saved', { name: fields.name.trim() }));
-  };
 
   return (
     <Screen
@@ -56,7 +51,7 @@ function RouteForm({ id, record, isStored, stop }: Edited<'routes'> & { stop?: s
           <Button
             kind="secondary"
             label={t('common.save')}
-            onPress={() => saveThen(finish)}
+            onPress={() => saveAndLeave()}
             style={styles.half}
           />
           <Button

@@ -24,7 +24,6 @@ import { useDraft } from '@/hooks/useDraft';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { deleteMySpot } from '@/stores/libraryActions';
 import { useLocation } from '@/stores/locationStore';
-import { showToast } from '@/utils/toast';
 
 const LIMITS = {
   name: TEXT_LIMITS.mySpotName,
@@ -46,7 +45,7 @@ function MySpotForm({ id, record, isStored, start }: Edited<'mySpots'> & { start
   });
   const [pin, setPin] = useState<LatLng>();
   const lookup = useAddressLookup(pin ?? (record?.addressLabel === undefined ? blank : null));
-  const { fields, edit, errors, saveThen, leaveAfter } = useDraft<MySpotDraft>({
+  const { fields, edit, errors, saveThen, saveAndLeave, leaveAfter } = useDraft<MySpotDraft>({
     base: record ?? blank,
     unsaved: !isStored || (record?.addressLabel === undefined && lookup.label !== undefined),
     limits: LIMITS,
@@ -59,10 +58,8 @@ function MySpotForm({ id, record, isStored, start }: Edited<'mySpots'> & { start
     setPin({ lat, lng });
     edit({ lat, lng });
   };
-  const finish = (): void => {
+  const showFavorites = (): void =>
     navigation.navigate('Tabs', { screen: 'Favorites', params: { tab: 'spots' } }, { pop: true });
-    showToast(t('library.saved', { name: fields.name.trim() }));
-  };
 
   return (
     <Screen
@@ -88,7 +85,7 @@ function MySpotForm({ id, record, isStored, start }: Edited<'mySpots'> & { start
               style={styles.half}
             />
           )}
-          <Button label={t('common.save')} onPress={() => saveThen(finish)} style={styles.half} />
+          <Button label={t('common.save')} onPress={() => saveAndLeave(showFavorites)} style={styles.half} />
         </>
       }
     >

@@ -77,7 +77,7 @@ export function OrderedPlaces({ places, onChange, stops, above, below }: Ordered
   const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
   // Only up and down, so that swiping back still leaves the screen.
-  const [pan] = useState(() => Gesture.Pan().activeOffsetY([-space.xs, space.xs]).withTestId('reorder'));
+  const [pan] = useState(() => Gesture.Pan().activeOffsetY([-space.xs, space.xs]));
   const ids = places.map(({ id }) => id);
   const visited: SavedPlace[] = stops ? places.filter(isAvailable) : [];
 

@@ -13,7 +13,6 @@ import {
   type Library,
   librarySchema,
   LimitError,
-  liveFavorites,
   liveRecords,
   remove,
   type Removed,

@@ -100,9 +100,11 @@ export function put<Kind extends LibraryKind>(
   if (entries.length === 0) return library;
   const table = { ...tableIn(library, kind) };
   const unsent = new Set(library.unsent[kind]);
+  const firstStamp = toIso(now);
   for (const entry of entries) {
     const { id } = entry as { id: string };
-    table[id] = { ...entry, updatedAt: stampAfter(table[id], now) } as Entry<Kind>;
+    const previous = table[id];
+    table[id] = { ...entry, updatedAt: previous ? stampAfter(previous, now) : firstStamp } as Entry<Kind>;
     unsent.add(id);
   }
   return { ...library, [kind]: table, unsent: { ...library.unsent, [kind]: [...unsent] } };
