@@ -6,6 +6,13 @@ import { reportError } from '@/utils/reportError';
 /** The version of everything under `user:`. A change of shape raises it and migrates in `read`. */
 export const USER_DATA_FORMAT = 1;
 
+/** Android writes a larger value without complaint, but can never read it back. */
+const MOST_BYTES = 2_000_000;
+
+/** A UTF-16 unit takes at most three bytes, so most documents need no encoding to tell. */
+const isTooLarge = (text: string): boolean =>
+  text.length * 3 > MOST_BYTES && new TextEncoder().encode(text).length > MOST_BYTES;
+
 /** The change was not made: storage is full or failing, or what it holds cannot be read. */
 export class NotSavedError extends Error {}
 
@@ -61,8 +68,10 @@ export function createDocument<Value>(
     if (status !== 'ready') throw new NotSavedError(`${key} is unreadable`);
     const value = change(before);
     if (value === before) return value;
+    const text = JSON.stringify({ format: USER_DATA_FORMAT, value });
+    if (isTooLarge(text)) throw new NotSavedError(`${key} would be too large to read back`);
     try {
-      await AsyncStorage.setItem(key, JSON.stringify({ format: USER_DATA_FORMAT, value }));
+      await AsyncStorage.setItem(key, text);
     } catch (cause) {
       throw new NotSavedError(`${key} could not be written`, { cause });
     }
