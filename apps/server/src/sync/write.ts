@@ -1,3 +1,4 @@
+import { supersedes } from '@city-guide/core/sync';
 import {
   HARD_CAP_FACTOR,
   LIBRARY_KINDS,
@@ -11,7 +12,6 @@ import { lockUserData } from '../accounts/users';
 import { type Database, toFlag } from '../db/schema';
 import { inBatches } from '../db/transactions';
 import { type Checked, checkRecord, refusal, type SyncRecord, type Verdict } from './check';
-import { supersedes } from './supersedes';
 
 /** Records and tombstones of one kind together. Tombstones are kept for good, so they need a bound too. */
 export const MOST_IDS_OF_A_KIND = 50_000;

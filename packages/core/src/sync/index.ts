@@ -1,0 +1,5 @@
+export * from './guest';
+export * from './merge';
+export * from './queue';
+export * from './round';
+export * from './supersedes';
