@@ -7,6 +7,7 @@ import { API_URL } from '@/constants/config';
 import { useCity } from '@/hooks/useCityContent';
 import { useFormat } from '@/hooks/useFormat';
 import { useColors, useScheme } from '@/hooks/useTheme';
+import { openTappedNotice } from '@/stores/pushStore';
 import { navigationRef } from '@/utils/navigation';
 import { accountScreens } from './account/screens';
 import { browseScreens } from './browse/screens';
@@ -52,6 +53,7 @@ export function Navigation(): ReactElement {
     <Container
       ref={navigationRef}
       linking={LINKING}
+      onReady={openTappedNotice}
       theme={{ ...base, colors: { ...base.colors, primary, background, card, text, border } }}
       documentTitle={{ formatter: () => (name ? local(name.ja, name.en) : 'City Guide') }}
     />

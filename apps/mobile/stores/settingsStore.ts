@@ -12,6 +12,8 @@ export const useSettings = createPreferences(
     /** Null follows the device. */
     language: z.enum(LANGUAGES).nullable().catch(null),
     theme: z.enum(THEME_CHOICES).catch('system'),
+    /** The opt-in to a notification for each new notice. */
+    notifications: z.boolean().catch(false),
   }),
 );
 

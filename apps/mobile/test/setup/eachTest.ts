@@ -2,12 +2,14 @@ import { AppState, Linking } from 'react-native';
 import { device, listen, listeners, resetDevice } from '../device';
 import { NOW } from '../fixtures';
 import { server } from '../standIn/server';
+import { resetTray } from './fakeNotifications';
 import { resetStores } from './stores';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
   jest.clearAllMocks();
   resetDevice();
+  resetTray();
   resetStores();
   server.reset();
   AppState.currentState = 'active';

@@ -8,6 +8,9 @@ jest.mock(
 jest.mock('expo-file-system', () => jest.requireActual('./fakeStorage').fileSystem);
 jest.mock('expo-secure-store', () => jest.requireActual('./fakeStorage').secureStore);
 jest.mock('expo-location', () => jest.requireActual('./fakeSensors').location);
+jest.mock('expo-notifications', () => jest.requireActual('./fakeNotifications').notifications);
+jest.mock('expo-task-manager', () => jest.requireActual('./fakeNotifications').taskManager);
+jest.mock('expo-background-task', () => jest.requireActual('./fakeNotifications').backgroundTask);
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./fakeSensors').netInfo);
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: jest.requireActual('../device').device.language }],
