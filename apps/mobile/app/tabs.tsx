@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ScreenGuard } from '@/components/ScreenGuard';
 import { TabBar } from '@/components/TabBar';
 import { HomeScreen } from './browse/HomeScreen';
 import { MapScreen } from './browse/MapScreen';
@@ -11,6 +12,7 @@ const isTrue = (value: string): boolean => value === 'true';
 export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <ScreenGuard>{children}</ScreenGuard>,
   screens: {
     Home: { screen: HomeScreen, linking: '' },
     Map: {
