@@ -35,5 +35,5 @@ export const resetPassword = (data: PasswordReset): Promise<Session> =>
 export const revokeToken = (token: string): Promise<void> =>
   request('/auth/session', noAnswer, { method: 'DELETE', token });
 
-export const requestAccountDeletion = (token: string): Promise<void> =>
-  request('/auth/account', noAnswer, { method: 'DELETE', token });
+export const requestAccountDeletion = (): Promise<void> =>
+  request('/auth/account', noAnswer, { method: 'DELETE' });

@@ -5,8 +5,9 @@ import {
   RESET_CODE_LENGTH,
   type Session,
 } from '@city-guide/core/wire';
-import { t } from 'i18next';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { exchangeProviderCode, requestResetCode, resetPassword, signIn, signUp } from '@/api/auth';
 import { beginSession, useSession } from '@/stores/sessionStore';
 import { explainAccountFailure } from '@/utils/accountFailure';
@@ -30,7 +31,7 @@ export interface SignInForm {
   continueWith: (provider: Provider) => void;
 }
 
-function findErrors(step: SignInStep, { email, password, code }: Fields): Partial<Fields> {
+function findErrors(step: SignInStep, { email, password, code }: Fields, t: TFunction): Partial<Fields> {
   const errors: Partial<Fields> = {};
   if (!emailSchema.safeParse(email).success) errors.email = t('account.invalid.email');
   if (step === 'signIn' && !password) errors.password = t('account.invalid.noPassword');
@@ -42,6 +43,7 @@ function findErrors(step: SignInStep, { email, password, code }: Fields): Partia
 }
 
 export function useSignInForm(onSignedIn: () => void): SignInForm {
+  const { t } = useTranslation();
   const { language } = useFormat();
   const lastEmail = useSession((session) => session.email);
   const [step, setStep] = useState<SignInStep>('signIn');
@@ -89,7 +91,7 @@ export function useSignInForm(onSignedIn: () => void): SignInForm {
       setErrors((shown) => ({ ...shown, [field]: undefined }));
     },
     submit: () => {
-      const found = findErrors(step, fields);
+      const found = findErrors(step, fields, t);
       setErrors(found);
       if (Object.keys(found).length === 0) attempt(send);
     },

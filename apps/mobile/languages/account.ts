@@ -58,13 +58,13 @@ export const account = defineTexts(
       pending_other: '未送信の変更{{count}}件',
       refused_one: '{{count}}件を同期できませんでした',
       refused_other: '{{count}}件を同期できませんでした',
-      over_limit: 'アカウントの保存上限に達しています。不要な項目を削除すると同期されます。',
-      invalid: 'この端末には残っています。内容を編集して保存し直してください。',
+      refusedHint: 'この端末には残っています。保存上限に達している場合は、不要な項目を削除してください。',
     },
     signOut: {
       label: 'ログアウト',
       title: 'ログアウトしますか？',
       message: 'このアカウントのお気に入りは、次にログインするまで表示されません。未送信の変更も保持されます。',
+      confirm: 'ログアウトする',
       done: 'ログアウトしました',
     },
     remove: {
@@ -132,13 +132,13 @@ export const account = defineTexts(
       pending_other: '{{count}} changes to send',
       refused_one: '{{count}} item could not be synced',
       refused_other: '{{count}} items could not be synced',
-      over_limit: 'Your account is full. Delete what you no longer need to make room.',
-      invalid: 'Kept on this device. Edit and save again to retry.',
+      refusedHint: 'Kept on this device. If your account is full, delete what you no longer need.',
     },
     signOut: {
       label: 'Sign out',
       title: 'Sign out?',
       message: "This account's favorites are hidden until you sign in again. Unsent changes are kept.",
+      confirm: 'Sign out now',
       done: 'Signed out',
     },
     remove: {

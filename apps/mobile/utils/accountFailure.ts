@@ -1,5 +1,5 @@
-import { t } from 'i18next';
 import { RequestError } from '@/api/client';
+import { i18n } from '@/languages';
 import { NotSavedError } from '@/stores/createDocument';
 import { reportError } from './reportError';
 
@@ -15,11 +15,11 @@ const EXPLAINED = [
 
 /** What to tell the user when a call about their account has failed. */
 export function explainAccountFailure(error: unknown): string {
-  if (error instanceof NotSavedError) return t('common.notSaved');
+  if (error instanceof NotSavedError) return i18n.t('common.notSaved');
   if (!(error instanceof RequestError)) {
     reportError(error);
-    return t('account.failure.other');
+    return i18n.t('account.failure.other');
   }
-  if (error.status === undefined) return t('account.failure.unreachable');
-  return t(`account.failure.${EXPLAINED.find((code) => code === error.code) ?? 'other'}`);
+  if (error.status === undefined) return i18n.t('account.failure.unreachable');
+  return i18n.t(`account.failure.${EXPLAINED.find((code) => code === error.code) ?? 'other'}`);
 }
