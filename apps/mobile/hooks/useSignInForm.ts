@@ -10,8 +10,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exchangeProviderCode, requestResetCode, resetPassword, signIn, signUp } from '@/api/auth';
 import { beginSession, useSession } from '@/stores/sessionStore';
-import { explainAccountFailure } from '@/utils/accountFailure';
-import { openProviderPage, type Provider } from '@/utils/providerPage';
+import { explainAccountFailure } from '@/stores/accountFailure';
+import { openProviderPage, type Provider } from '@/api/providerPage';
 import { useFormat } from './useFormat';
 
 /** `forgot` asks for a code by mail, and `reset` takes that code with a new password. */

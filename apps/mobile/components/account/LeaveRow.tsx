@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { Row } from '@/components/Row';
 import { useColors } from '@/hooks/useTheme';
 import { confirm } from '@/stores/dialogStore';
-import { explainAccountFailure } from '@/utils/accountFailure';
+import { explainAccountFailure } from '@/stores/accountFailure';
 import { showToast } from '@/utils/toast';
 
 interface LeaveRowProps {

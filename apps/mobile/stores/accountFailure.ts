@@ -1,7 +1,7 @@
 import { RequestError } from '@/api/client';
 import { i18n } from '@/languages';
-import { NotSavedError } from '@/stores/createDocument';
-import { reportError } from './reportError';
+import { reportError } from '@/utils/reportError';
+import { NotSavedError } from './createDocument';
 
 const EXPLAINED = [
   'wrong_credentials',

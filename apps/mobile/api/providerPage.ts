@@ -2,8 +2,8 @@ import { APP_SCHEME } from '@city-guide/core/markdown';
 import type { AuthOptions, OidcSignIn } from '@city-guide/core/wire';
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { RequestError } from '@/api/client';
-import { newId } from './newId';
+import { newId } from '@/utils/newId';
+import { RequestError } from './client';
 
 export type Provider = NonNullable<AuthOptions['oidc']>;
 
