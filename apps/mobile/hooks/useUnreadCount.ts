@@ -1,4 +1,5 @@
-// HANDOVER
+import { useNotices } from './useNotices';
+
 export function useUnreadCount(): number {
-  return 0;
+  return useNotices().filter(({ unread }) => unread).length;
 }

@@ -1,1 +1,3 @@
+export * from './standing';
+export * from './uses';
 export * from './window';

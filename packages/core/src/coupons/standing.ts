@@ -1,0 +1,32 @@
+import { DAY_MS } from '../time';
+import type { Notice } from '../wire';
+import { type CouponUse, latestFirst } from './uses';
+import { couponWindow } from './window';
+
+export type CouponStanding =
+  | { kind: 'upcoming'; from: number }
+  /** `leftMs` is given once the end is less than a day away. */
+  | { kind: 'usable'; leftMs?: number }
+  | { kind: 'used'; at: number }
+  | { kind: 'ended' };
+
+/** The uses that count, latest first: any on this device, whoever made it, and the owner's valid ones elsewhere. */
+export function usesOf(notice: Notice, uses: CouponUse[], ownerId: string | null): CouponUse[] {
+  const counts = (use: CouponUse): boolean =>
+    use.onThisDevice || (use.ownerId === ownerId && use.status !== 'invalid');
+  return latestFirst(uses.filter((use) => use.noticeId === notice.id && counts(use)));
+}
+
+export function couponStanding(
+  notice: Notice,
+  uses: CouponUse[],
+  ownerId: string | null,
+  ms: number,
+): CouponStanding {
+  const [spent] = notice.oneTimeUse ? usesOf(notice, uses, ownerId) : [];
+  if (spent) return { kind: 'used', at: Date.parse(spent.redeemedAt) };
+  const { from, to } = couponWindow(notice);
+  if (ms > to || from > to) return { kind: 'ended' };
+  if (ms < from) return { kind: 'upcoming', from };
+  return to - ms < DAY_MS ? { kind: 'usable', leftMs: to - ms } : { kind: 'usable' };
+}
