@@ -1,4 +1,4 @@
-import { drawn, pressPin, waitForMap } from './support/map';
+import { drawn, isInView, mapPins, pressPin, waitForMap } from './support/map';
 import { button, expect, expectAccessible, shown, test } from './support/test';
 
 test('acceptance 12: the bicycle rental card opens its usage guide and port pins', async ({ page }) => {
@@ -9,8 +9,11 @@ test('acceptance 12: the bicycle rental card opens its usage guide and port pins
   await expect(shown(page, 'Pick up an electric bicycle at any port')).toBeVisible();
   await expect(shown(page, 'Day pass: ¥1,000')).toBeVisible();
   await waitForMap(page);
+  const ports = await mapPins(page);
+  expect(ports).toHaveLength(7);
+  for (const port of ports) expect(await isInView(page, port)).toBe(true);
+  // Where ports crowd, the map draws some of them as dots.
   const pins = await drawn(page, 'pin-image');
-  expect(new Set(pins.map(({ id }) => id)).size).toBe(7);
   expect(new Set(pins.map(({ image }) => image))).toEqual(new Set(['pin_bike_rental']));
   await expectAccessible(page);
 
