@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
-import { useHasAllContent, useIsOffline } from '@/hooks/useCityContent';
+import { useCity, useHasAllContent, useIsOffline } from '@/hooks/useCityContent';
 import { setQuery, submitQuery, useBrowse, useRecentSearches } from '@/stores/browseStore';
 import { requestLocation, useLocation } from '@/stores/locationStore';
 import { openSystemSettings } from '@/utils/systemSettings';
@@ -16,12 +16,12 @@ import { Refinements } from './Refinements';
 /** What scrolls away above the rows. */
 export function ListHeader({ inCategory }: { inCategory: Place[] }): ReactElement {
   const { t } = useTranslation();
-  const [complete, offline] = [useHasAllContent(), useIsOffline()];
+  const [city, complete, offline] = [useCity(), useHasAllContent(), useIsOffline()];
   return (
     <View>
       <RecentSearches />
       <LocationBanner />
-      {offline && !complete && (
+      {offline && city && !complete && (
         <Banner icon="shield-checkmark-outline" text={t('browse.sheltersOnly')} style={styles.banner} />
       )}
       <Refinements places={inCategory} />

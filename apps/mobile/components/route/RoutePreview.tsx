@@ -48,8 +48,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    marginHorizontal: space.lg,
-    marginBottom: space.lg,
   },
   text: { flexShrink: 1 },
 });
