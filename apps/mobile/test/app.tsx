@@ -39,6 +39,9 @@ export async function tap(target: string | RegExp | Element, role = 'button') {
   await wait();
 }
 
+export const expectTexts = (...texts: (string | RegExp)[]) =>
+  texts.forEach((text) => expect(screen.getByText(text)).toBeOnTheScreen());
+
 export const openTab = (name: string) => tap(new RegExp(`^${name}`), 'tab');
 
 export async function typeInto(label: string | RegExp, text: string) {

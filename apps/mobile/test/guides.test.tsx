@@ -1,12 +1,9 @@
 import type { TransportGuide, TrialProgram } from '@city-guide/core/wire';
 import { screen } from '@testing-library/react-native';
-import { comeBack, launchApp, tap, wait } from './app';
+import { comeBack, expectTexts, launchApp, tap, wait } from './app';
 import { aSpot, away, inHours } from './fixtures';
 import { isInView, mapPinIds, mapPins, pressPin } from './map';
 import { server } from './standIn/server';
-
-const expectTexts = (...texts: (string | RegExp)[]) =>
-  texts.forEach((text) => expect(screen.getByText(text)).toBeOnTheScreen());
 
 describe('transport', () => {
   const bikes: TransportGuide = {

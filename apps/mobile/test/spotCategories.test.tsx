@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Share } from 'react-native';
-import { comeBack, launchApp, openLink, restartApp, setOnline, tap } from './app';
+import { comeBack, expectTexts, launchApp, openLink, restartApp, setOnline, tap } from './app';
 import { openRow, pickChip, rowNames } from './browse';
 import { device } from './device';
 import { aNotice, aSpot, away, CITY, inHours } from './fixtures';
 import { longPressMap, mapPins, selectedPinId } from './map';
 import { server } from './standIn/server';
-
-const expectTexts = (...texts: (string | RegExp)[]) =>
-  texts.forEach((text) => expect(screen.getByText(text)).toBeOnTheScreen());
 
 describe('parking', () => {
   beforeEach(() =>
