@@ -11,7 +11,6 @@ import {
 import { SECOND_MS, toIso } from '@city-guide/core/time';
 import type { Notice, Redemption } from '@city-guide/core/wire';
 import * as z from 'zod';
-import { create } from 'zustand';
 import { RequestError } from '@/api/client';
 import { postRedemption } from '@/api/redemptions';
 import { newId } from '@/utils/newId';
@@ -20,6 +19,7 @@ import { now } from './clockStore';
 import { keepInSync } from './connectionStore';
 import { createDocument, NotSavedError } from './createDocument';
 import { getDeviceId } from './deviceId';
+import { oneAtATime } from './oneAtATime';
 import { useSession } from './sessionStore';
 
 const RETRY_MS = 30 * SECOND_MS;
@@ -85,18 +85,8 @@ function reportUnexpected(error: unknown): void {
   if (!(error instanceof RequestError || error instanceof NotSavedError)) reportError(error);
 }
 
-const useDelivery = create(() => ({ last: Promise.resolve(), waiting: false }));
-
-/** One round runs at a time, with at most one more waiting behind it. */
-function deliverQueue(): void {
-  const { last, waiting } = useDelivery.getState();
-  if (waiting) return;
-  const round = (): Promise<void> => {
-    useDelivery.setState({ waiting: false });
-    return deliverAll().catch(reportUnexpected);
-  };
-  useDelivery.setState({ waiting: true, last: last.then(round) });
-}
+const nextDelivery = oneAtATime(() => deliverAll().catch(reportUnexpected));
+const deliverQueue = (): void => void nextDelivery();
 
 export function startRedemptions(): () => void {
   const stopRetrying = keepInSync(() => {

@@ -15,6 +15,8 @@ import { noteServerTime, now } from './clockStore';
 import { keepInSync, useConnection } from './connectionStore';
 import { createPreferences } from './createPreferences';
 import { libraryDocument, useLibraryPart } from './libraryStore';
+import { oneAtATime } from './oneAtATime';
+import { receiveRedemptions, resendRedemptions } from './redemptionStore';
 import { useSession } from './sessionStore';
 
 const INTERVAL_MS = 60_000;
@@ -39,9 +41,6 @@ const useLastSync = createPreferences(
 
 const AT_REST = { refused: 0, syncing: false, failed: false };
 const useProgress = create(() => AT_REST);
-
-/** The last round asked for, and whether it has yet to begin. */
-const useRounds = create(() => ({ last: Promise.resolve(), waiting: false }));
 
 /** What a round itself stored, which must not start another. */
 const storedByRound = new WeakSet<Libraries>();
@@ -75,8 +74,10 @@ function storageOf(ownerId: string): SyncStorage {
       });
       return libraryOf(stored, ownerId);
     },
-    async keepRedemptions() {
+    async keepRedemptions({ redemptions, reset }) {
       requireShown(ownerId);
+      if (reset) await resendRedemptions(ownerId);
+      await receiveRedemptions(ownerId, redemptions);
     },
   };
 }
@@ -105,18 +106,13 @@ async function runRound(): Promise<void> {
   }
 }
 
+const nextRound = oneAtATime(runRound);
+
 /** Resolves once a round that began after this call has ended. A failure shows in `useSyncStatus`. */
 export function syncNow(): Promise<void> {
   // Not in turn with the rounds: the guest's records must not vanish while a slow one ends.
   void adoptGuest();
-  const { last, waiting } = useRounds.getState();
-  if (waiting) return last;
-  const next = last.then(() => {
-    useRounds.setState({ waiting: false });
-    return runRound();
-  });
-  useRounds.setState({ last: next, waiting: true });
-  return next;
+  return nextRound();
 }
 
 /** Erases a deleted account's library from the device. Sign it out first. */
