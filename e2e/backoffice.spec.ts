@@ -140,6 +140,8 @@ test('a guide with a stop, a trial programme and the parking programme reach the
     await field(page, 'Free minutes').fill(String(minutes));
     await button(page, 'Save').click();
     await expect.poll(async () => (await feed()).parkingProgram?.freeMinutes).toBe(minutes);
+    // Save is also disabled while it waits for the answer, which then refills the form.
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
     await expect(button(page, 'Save')).toBeDisabled();
   }
   expect(await feed()).toMatchObject({
