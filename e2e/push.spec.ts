@@ -11,7 +11,10 @@ test.describe('with an editor', () => {
   });
   test.afterAll(() => city.stop());
 
-  test('acceptance 11: tapping a notification opens its notice and clears its dot', async ({ browser, page }) => {
+  test('acceptance 11: tapping a notification opens its notice and clears its dot', async ({
+    browser,
+    page,
+  }) => {
     const desk = await browser.newContext(DESK);
     await setUpEditor(await desk.newPage(), city);
     await desk.close();

@@ -1,4 +1,4 @@
-import { couponWindow } from '@city-guide/core/coupons';
+import { couponStanding, couponWindow } from '@city-guide/core/coupons';
 import { formatInCity } from '@city-guide/core/format';
 import { reminderTime } from '@city-guide/core/push';
 import { inLanguage } from '@city-guide/core/text';
@@ -10,6 +10,8 @@ import { reportError } from '@/utils/reportError';
 import { now } from './clockStore';
 import { useContent } from './contentStore';
 import { createDocument } from './createDocument';
+import { redemptionsDocument } from './redemptionStore';
+import { useSession } from './sessionStore';
 
 const reminderSchema = z.object({ noticeId: z.string(), at: z.number(), endsAt: z.number() });
 type Reminder = z.infer<typeof reminderSchema>;
@@ -49,25 +51,37 @@ export async function setReminder(notice: Notice, utcOffset: string): Promise<vo
   }
 }
 
+function canStillUse(notice: Notice): boolean {
+  const uses = redemptionsDocument.useStore.getState().value;
+  const { kind } = couponStanding(notice, uses, useSession.getState().ownerId, now());
+  return kind === 'usable' || kind === 'upcoming';
+}
+
 async function review(): Promise<void> {
-  await reminders.load();
+  await Promise.all([reminders.load(), redemptionsDocument.load()]);
   const { content } = useContent.getState();
   if (!content?.cursor) return;
   const { utcOffset } = content.city;
   for (const reminder of reminders.useStore.getState().value) {
     const notice = content.notices.find(({ id }) => id === reminder.noticeId);
-    if (!notice || couponWindow(notice).to < now()) await cancelReminder(reminder.noticeId);
+    if (!notice || !canStillUse(notice)) await cancelReminder(reminder.noticeId);
     else if (couponWindow(notice).to !== reminder.endsAt) await setReminder(notice, utcOffset);
     else if (reminder.at > now()) await schedule(reminder, notice, utcOffset);
   }
 }
 
-/** Drops the reminders of coupons that are gone, and sets the rest again with their present title and end. */
+/** Drops the reminders of coupons that are gone or spent, and sets the rest again with their present title and end. */
 export const reviewReminders = (): Promise<void> => review().catch(reportError);
 
 export function startReminders(): () => void {
   void reviewReminders();
-  return useContent.subscribe(({ content }, before) => {
-    if (content?.notices !== before.content?.notices) void reviewReminders();
-  });
+  const stops = [
+    redemptionsDocument.useStore.subscribe(
+      ({ value }, before) => value !== before.value && reviewReminders(),
+    ),
+    useContent.subscribe(
+      ({ content }, before) => content?.notices !== before.content?.notices && reviewReminders(),
+    ),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

@@ -11,7 +11,12 @@ import { server } from './standIn/server';
 
 const REMIND = 'Remind me before it ends';
 const LOCAL_GATEWAY = { ...gateway };
-const COUPON = aNotice('Tea', { type: 'coupon', couponCode: 'TEA', oneTimeUse: true, couponValidTo: inHours(54) });
+const COUPON = aNotice('Tea', {
+  type: 'coupon',
+  couponCode: 'TEA',
+  oneTimeUse: true,
+  couponValidTo: inHours(54),
+});
 
 const bodies = () => tray.shown.map(({ request }) => request.content.body);
 const heading = (name: string) => screen.queryByRole('heading', { name });
@@ -173,6 +178,6 @@ test('using a one-time coupon cancels its reminder', async () => {
   await turn(REMIND, true);
   expect(tray.scheduled.size).toBe(1);
   await tap('Use coupon');
-  await tap('CONFIRM');
+  await tap('Use now');
   expect(tray.scheduled.size).toBe(0);
 });

@@ -23,7 +23,12 @@ describe('findArrivals', () => {
       let known: KnownNotices | null = null;
       const announced: string[] = [];
       for (const ids of syncs) {
-        const arrivals = findArrivals(known, 'city', ids.map((id) => notice(id)), NOW);
+        const arrivals = findArrivals(
+          known,
+          'city',
+          ids.map((id) => notice(id)),
+          NOW,
+        );
         known = arrivals.known;
         announced.push(...arrivals.fresh.map(({ id }) => id));
       }
