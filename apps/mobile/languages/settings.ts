@@ -4,7 +4,7 @@ export const settings = defineTexts(
   {
     push: {
       label: 'お知らせの通知',
-      detail: '新しいクーポンやニュースをお届けします',
+      detail: '新着のクーポンとニュース',
       blocked: '端末の設定で通知がオフになっています。',
       coupon: '新しいクーポン',
       news: '新しいお知らせ',

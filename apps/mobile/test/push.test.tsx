@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { openURL, openSettings } from 'expo-linking';
 import { gateway } from '@/stores/localGateway';
 import { comeBack, launchApp, openTab, restartApp, setOnline, tap, wait } from './app';
@@ -20,6 +20,7 @@ const COUPON = aNotice('Tea', {
 
 const bodies = () => tray.shown.map(({ request }) => request.content.body);
 const heading = (name: string) => screen.queryByRole('heading', { name });
+const dotOf = (name: RegExp) => within(screen.getByRole('button', { name })).queryByLabelText('Unread');
 const noticesTab = (name: string) => screen.getByRole('tab', { name });
 
 async function turn(name: string, on: boolean) {
@@ -50,9 +51,9 @@ async function playScript(script: ScriptedPush[]) {
 beforeEach(() => {
   Object.assign(gateway, LOCAL_GATEWAY);
   server.publish({ notices: [aNotice('Old')] });
-  // The system hands a link of the app's own scheme back to the app.
+  // The system hands a link of the app's own scheme back to the app, a moment later.
   jest.mocked(openURL).mockImplementation(async (url) => {
-    listeners.url.forEach((listener) => listener({ url }));
+    setTimeout(() => listeners.url.forEach((listener) => listener({ url })), 10);
     return true;
   });
 });
@@ -66,8 +67,8 @@ test('acceptance 11: tapping a notification opens its notice and clears its dot'
   await tap('Back');
   await openTab('Notices');
   expect(noticesTab('Notices, 1 unread')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Fireworks/ })).not.toHaveAccessibleName(/Unread/);
-  expect(screen.getByRole('button', { name: /Old/ })).toHaveAccessibleName(/Unread/);
+  expect(dotOf(/Fireworks/)).toBeNull();
+  expect(dotOf(/Old/)).toBeOnTheScreen();
 });
 
 test('fault 16: a tap while the app is closed opens the notice, once', async () => {
@@ -76,12 +77,14 @@ test('fault 16: a tap while the app is closed opens the notice, once', async () 
   const [notification] = tray.shown;
   tray.lastResponse = { notification };
   await restartApp();
+  await wait();
   expect(heading('Fireworks')).toBeOnTheScreen();
   await tap('Back');
   await tapNotification(notification);
   expect(heading('Fireworks')).toBeNull();
   tray.lastResponse = { notification };
   await restartApp();
+  await wait();
   expect(heading('Fireworks')).toBeNull();
   expect(openURL).toHaveBeenCalledTimes(1);
 });
@@ -96,6 +99,7 @@ test('a scripted push fetches its notice, and an opened one syncs first or says 
   expect(noticesTab('Notices, 2 unread')).toBeOnTheScreen();
   server.publish({ notices: [aNotice('Parade', { expireAt: inHours(-1) })] });
   await wait(1000);
+  await wait();
   await wait();
   expect(heading('Parade')).toBeOnTheScreen();
   expect(screen.getByText('This notice has ended')).toBeOnTheScreen();
