@@ -22,7 +22,7 @@ export const coupons = defineTexts(
     shops: '使えるお店',
     here: 'ここで使えるクーポン',
     use: 'クーポンを使う',
-    reopen: '利用画面を再表示',
+    reopen: '再表示する',
     ask: {
       title: 'クーポンを使いますか？',
       once: 'お店の方の前で操作してください。このクーポンは1回限りで、取り消しはできません。',
@@ -96,7 +96,7 @@ export const coupons = defineTexts(
       usedAt: 'Used at',
       now: 'Time now',
       since: 'Used {{minutes}} min {{seconds}} s ago',
-      reopenHint: 'If you close this, you can show it again for ten minutes after use.',
+      reopenHint: 'You can reopen it for ten minutes.',
       duplicate: 'This coupon had already been used (duplicate).',
       invalid: 'This use could not be confirmed as valid.',
       closed: 'Nothing to show',
