@@ -4,9 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/stores/dialogStore';
 import { redeem } from '@/stores/redemptionStore';
-import { cancelReminder } from '@/stores/reminderStore';
 import { haptic } from '@/utils/haptics';
-import { reportError } from '@/utils/reportError';
 import { showToast } from '@/utils/toast';
 import { useNoticeSpots } from './useCoupon';
 
@@ -23,7 +21,6 @@ export function useRedeem(notice: Notice): { start: () => Promise<void>; busy: b
     if (!id) return showToast(t('coupons.notUsable'), { tone: 'error' });
     haptic('success');
     navigation.navigate('CouponProof', { id });
-    if (notice.oneTimeUse) cancelReminder(notice.id).catch(reportError);
   };
   const start = async (): Promise<void> => {
     const confirmed = await confirm({
