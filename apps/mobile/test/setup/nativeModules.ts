@@ -17,11 +17,15 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
+  getRandomValues: (array: Uint8Array) => jest.requireActual('node:crypto').randomFillSync(array),
+  digestStringAsync: async (algorithm: string, text: string, { encoding }: { encoding: string }) =>
+    jest.requireActual('node:crypto').createHash(algorithm).update(text).digest(encoding),
   getRandomBytes: (count: number) => new Uint8Array(jest.requireActual('node:crypto').randomBytes(count)),
 }));
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('expo-web-browser', () => ({
+  ...jest.requireActual('expo-web-browser'),
   maybeCompleteAuthSession: jest.fn(),
   openAuthSessionAsync: jest.fn(),
 }));
@@ -63,3 +67,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+// Without the scheme that a build embeds, no redirect address can be made.
+jest.mock('expo-auth-session', () => ({
+  ...jest.requireActual('expo-auth-session'),
+  makeRedirectUri: ({ scheme, path }: { scheme: string; path: string }) => `${scheme}://${path}`,
+}));
