@@ -229,7 +229,7 @@ test("signing in claims a guest's use, even one on its way, and a reset sends it
   expect(tokensSent()).toEqual([undefined, 'of-ann', 'of-ann']);
 });
 
-test("an account's use on another phone blocks that account alone", async () => {
+test("an account's use on another phone blocks it here after signing out too, but no other account", async () => {
   await openCoupon();
   await becomeOwner('ann', 'of-ann');
   const elsewhere = { id: '3f0e1c52-7a4b-4c1d-9e2f-5b6a7c8d9e0f', noticeId: 'Tea', deviceId: 'tablet' };
@@ -237,5 +237,7 @@ test("an account's use on another phone blocks that account alone", async () => 
   expect(button('Already used')).toBeDisabled();
   expect(screen.queryByRole('button', { name: 'Show again' })).toBeNull();
   await becomeOwner(null, null);
+  expect(button('Already used')).toBeDisabled();
+  await becomeOwner('ben', 'of-ben');
   expect(button('Use coupon')).toBeEnabled();
 });

@@ -10,10 +10,14 @@ export type CouponStanding =
   | { kind: 'used'; at: number }
   | { kind: 'ended' };
 
-/** The uses that count, latest first: any on this device, whoever made it, and the owner's valid ones elsewhere. */
+/**
+ * The uses that count, latest first: any on this device, whoever made it, and the owner's valid ones elsewhere.
+ * Signing out must not bring a one-time coupon back, so the guest is held to every account's use of it.
+ */
 export function usesOf(notice: Notice, uses: CouponUse[], ownerId: string | null): CouponUse[] {
+  const anyOwner = ownerId === null && notice.oneTimeUse;
   const counts = (use: CouponUse): boolean =>
-    use.onThisDevice || (use.ownerId === ownerId && use.status !== 'invalid');
+    use.onThisDevice || ((anyOwner || use.ownerId === ownerId) && use.status !== 'invalid');
   return latestFirst(uses.filter((use) => use.noticeId === notice.id && counts(use)));
 }
 
