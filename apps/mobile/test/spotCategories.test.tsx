@@ -147,7 +147,10 @@ describe('Spot Detail', () => {
     await tap(/000-000-0101/);
     expect(openURL).toHaveBeenCalledWith('tel:0000000101');
     await tap('Share');
-    expect(share).toHaveBeenCalledWith({ message: 'Castle\n夢凪城\n城山町4-12\ncityguide://spots/Castle' });
+    expect(share).toHaveBeenCalledWith({
+      title: 'Castle',
+      message: 'Castle\n夢凪城\n城山町4-12\ncityguide://spots/Castle',
+    });
     await tap(/城山町4-12/);
     expect(await selectedPinId()).toBe('Castle');
   });

@@ -1,3 +1,4 @@
+import { APP_SCHEME } from '@city-guide/core/markdown';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -5,8 +6,11 @@ import { Share } from 'react-native';
 /** Whether `sendLink` opens a share sheet. If not, it copies the link. */
 export const hasShareSheet = (): boolean => true;
 
-export async function sendLink(title: string, url: string): Promise<void> {
-  await Share.share({ title, message: url });
+/** A link that opens the app at `path`. */
+export const appLink = (path: string): string => `${APP_SCHEME}://${path}`;
+
+export async function sendLink(title: string, url: string, text?: string): Promise<void> {
+  await Share.share({ title, message: text ? `${text}\n${url}` : url });
 }
 
 export async function exportGpx(fileName: string, gpx: string): Promise<void> {

@@ -1,8 +1,10 @@
 export const hasShareSheet = (): boolean => 'share' in navigator;
 
-export async function sendLink(title: string, url: string): Promise<void> {
+export const appLink = (path: string): string => `${window.location.origin}/${path}`;
+
+export async function sendLink(title: string, url: string, text?: string): Promise<void> {
   if (!hasShareSheet()) return navigator.clipboard.writeText(url);
-  await navigator.share({ title, url }).catch((error: Error) => {
+  await navigator.share({ title, text, url }).catch((error: Error) => {
     // Closing the sheet rejects too.
     if (error.name !== 'AbortError') throw error;
   });
