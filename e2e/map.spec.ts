@@ -11,6 +11,8 @@ import {
 import { button, expect, shown, test } from './support/test';
 
 const ARCADE = { lat: 33.49865, lng: 137.99838 };
+/** Pins' names come before streets', and in the arcade they leave no room. */
+const STATION = { lat: 33.502356, lng: 137.995147 };
 
 test('the map draws our own tiles and pins, asks no other host, and clusters below zoom 13', async ({
   page,
@@ -23,7 +25,7 @@ test('the map draws our own tiles and pins, asks no other host, and clusters bel
   });
   await page.goto('/map');
   await expect.poll(() => mapPins(page)).not.toEqual([]);
-  await showOnMap(page, ARCADE, 15);
+  await showOnMap(page, STATION, 16);
   for (const layer of ['building', 'ground-street', 'road-name', 'pin-image'])
     expect(await drawn(page, layer), layer).not.toEqual([]);
 
