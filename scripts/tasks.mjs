@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { precompress } from './precompress.mjs';
 import { npm, ROOT } from './run.mjs';
 import { whenChanged } from './stamp.mjs';
 
@@ -26,8 +27,9 @@ export function build(parts) {
   install();
   for (const [part, { task, workspace }] of Object.entries(BUILDS)) {
     if (parts.length > 0 && !parts.includes(part)) continue;
-    whenChanged(`dist/${part}/.built`, [workspace, 'packages/core', 'package-lock.json'], () =>
-      npm(task, ['run', '--silent', 'build', '--workspace', workspace]),
-    );
+    whenChanged(`dist/${part}/.built`, [workspace, 'packages/core', 'package-lock.json'], () => {
+      npm(task, ['run', '--silent', 'build', '--workspace', workspace]);
+      if (part !== 'server') precompress(join(ROOT, 'dist', part));
+    });
   }
 }

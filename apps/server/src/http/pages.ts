@@ -46,10 +46,17 @@ async function serveSite(api: Api, prefix: string, root: string): Promise<void> 
     });
     site.addHook('onSend', (request, reply, _payload, done) => {
       const isHashedFile = HASHED.test(request.routeOptions.url ?? '') && reply.statusCode < 400;
-      reply.header('cache-control', isHashedFile ? FOR_EVER : 'no-cache');
+      reply.header('cache-control', isHashedFile ? FOR_EVER : 'no-cache').header('vary', 'accept-encoding');
       done();
     });
-    await site.register(fastifyStatic, { root, prefix, wildcard: false, cacheControl: false });
+    await site.register(fastifyStatic, {
+      root,
+      prefix,
+      wildcard: false,
+      cacheControl: false,
+      preCompressed: true,
+      globIgnore: ['**/*.gz'],
+    });
     const options = { schema: { hide: true } };
     const sendPage = (_request: FastifyRequest, reply: FastifyReply): FastifyReply =>
       reply.sendFile('index.html');

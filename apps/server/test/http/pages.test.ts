@@ -1,16 +1,20 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import type { Api } from '../../src/http/api';
 import { createApi } from '../../src/http/createApi';
 import { servePages } from '../../src/http/pages';
 
 const dist = mkdtempSync(join(tmpdir(), 'city-guide-'));
+const SCRIPT = '//'.repeat(2000);
+const BUILT_COPY = gzipSync(SCRIPT, { level: 1 });
 const FILES = {
   'web/index.html': 'preview',
   'web/.built': 'stamp',
-  'web/_expo/static/js/web/index-0a1b.js': '//'.repeat(2000),
+  'web/_expo/static/js/web/index-0a1b.js': SCRIPT,
+  'web/_expo/static/js/web/index-0a1b.js.gz': BUILT_COPY,
   'admin/index.html': 'office',
   'admin/assets/index-0a1b.js': '//',
   'server/cli.mjs': 'server',
@@ -64,6 +68,21 @@ test('files named by their content are compressed and kept for good', async () =
     'cache-control': expect.stringContaining('immutable'),
   });
   expect((await api.inject('/admin/assets/index-0a1b.js')).headers['cache-control']).toContain('immutable');
+});
+
+test("a browser gets the build's compressed copy, and a client that asks for none the file itself", async () => {
+  const url = '/_expo/static/js/web/index-0a1b.js';
+  const { rawPayload, headers } = await api.inject({
+    url,
+    headers: { 'accept-encoding': 'gzip, deflate, br, zstd' },
+  });
+  expect(rawPayload).toEqual(BUILT_COPY);
+  expect(headers).toMatchObject({
+    'content-encoding': 'gzip',
+    'content-type': expect.stringContaining('javascript'),
+    vary: 'accept-encoding',
+  });
+  expect((await api.inject(url)).body).toBe(SCRIPT);
 });
 
 test('pages that are not built stop the start', async () => {
