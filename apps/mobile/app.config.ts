@@ -112,6 +112,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
           dark: { backgroundColor: '#121212' },
         },
       ],
+      './plugins/withStorageRoom',
       ...sentryPlugin(),
       ...bundle.plugins,
     ],

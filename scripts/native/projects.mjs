@@ -73,6 +73,10 @@ function checkAndroid(main, basemap) {
     [`android: only our permissions (${permissions.join(', ')})`, sameSet(permissions, ANDROID_PERMISSIONS)],
     ['android: opens cityguide:// links', manifest.includes('android:scheme="cityguide"')],
     ['android: has a Japanese name', JAPANESE.test(read(main, 'res/values-b+ja/strings.xml'))],
+    [
+      'android: lets stored data grow past 6 MB',
+      read(main, '../../../gradle.properties').includes('AsyncStorage_db_size_in_MB=64'),
+    ],
     ['android: draws edge to edge', read(main, 'res/values/styles.xml').includes('Theme.EdgeToEdge')],
     ['android: has an adaptive icon', existsSync(join(main, 'res/mipmap-anydpi-v26/ic_launcher.xml'))],
     ['android: has a splash image', existsSync(join(main, 'res/drawable-xxhdpi/splashscreen_logo.png'))],
