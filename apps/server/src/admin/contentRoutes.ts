@@ -5,16 +5,22 @@ import { editSchemas } from '@city-guide/core/admin';
 import { CONTENT_KINDS, type ContentKind, idSchema, type Spot } from '@city-guide/core/wire';
 import * as z from 'zod';
 import { findParkingProgram } from '../content/read';
-import { lockContent, PARKING_PROGRAM_ID, saveContent } from '../content/store';
+import { PARKING_PROGRAM_ID, saveContent } from '../content/store';
 import type { Database } from '../db/database';
-import { inTransaction } from '../db/transactions';
 import { ApiError } from '../errors';
 import type { Api, Routes } from '../http/api';
 import { exportCsv } from '../import/exportCsv';
 import type { Services } from '../services';
 import { Catalogue, searchSchema } from './catalogue';
 import { MOST_IDS, pageOf, pageSchema } from './paging';
-import { type AdminRecord, findRecords, refuseOutsideCity, saveRecord, setPublished } from './records';
+import {
+  type AdminRecord,
+  deleteRecord,
+  findRecords,
+  refuseOutsideCity,
+  saveRecord,
+  setPublished,
+} from './records';
 import { countRedemptions } from './redemptions';
 
 const EXPORT_PAGE_ROWS = 500;
@@ -81,13 +87,7 @@ function serveWrites(api: Api, { db, folder }: Services, kind: ContentKind): voi
 
   const querystring = z.object({ revision: z.coerce.number().int() });
   api.delete(`/${kind}/:id`, { schema: { params, querystring } }, async (request, reply) => {
-    await inTransaction(db, async (trx) => {
-      await lockContent(trx);
-      const [record] = await findRecords(trx, kind, [request.params.id]);
-      if (record && record.revision !== request.query.revision)
-        throw new ApiError(409, 'conflict', 'Someone else saved this first.');
-      await saveContent(trx, { deleted: { [kind]: [request.params.id] } });
-    });
+    await deleteRecord(db, kind, request.params.id, request.query.revision);
     return reply.code(204).send();
   });
 }

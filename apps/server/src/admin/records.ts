@@ -4,9 +4,11 @@ import { toIso } from '@city-guide/core/time';
 import { type City, type ContentItem, type ContentKind, contentSchemas } from '@city-guide/core/wire';
 import type * as z from 'zod';
 import { findContents, type StoredContent } from '../content/read';
-import { type ContentEntry, saveContent } from '../content/store';
+import { type ContentEntry, lockContent, saveContent } from '../content/store';
 import type { Database } from '../db/database';
+import { inTransaction } from '../db/transactions';
 import { ApiError } from '../errors';
+import { settlePhotos } from '../photos/lifetime';
 
 type Item = ContentItem<ContentKind>;
 export type Edit = z.infer<(typeof editSchemas)[ContentKind]>;
@@ -56,8 +58,24 @@ export async function saveRecord(
   edit: Edit,
 ): Promise<AdminRecord> {
   const entry = toEntry(kind, id, edit);
-  const revision = await saveContent(db, { [kind]: [entry] });
-  return toRecord({ item: entry.item, draft: !edit.published, revision });
+  return inTransaction(db, async (trx) => {
+    const before = await findRecords(trx, kind, [id]);
+    const revision = await saveContent(trx, { [kind]: [entry] });
+    await settlePhotos(trx, before, entry.item);
+    return toRecord({ item: entry.item, draft: !edit.published, revision });
+  });
+}
+
+/** Refused with 409 unless `revision` is the stored one. */
+export function deleteRecord(db: Database, kind: ContentKind, id: string, revision: number): Promise<void> {
+  return inTransaction(db, async (trx) => {
+    await lockContent(trx);
+    const [record] = await findRecords(trx, kind, [id]);
+    if (record && record.revision !== revision)
+      throw new ApiError(409, 'conflict', 'Someone else saved this first.');
+    await saveContent(trx, { deleted: { [kind]: [id] } });
+    await settlePhotos(trx, record, undefined);
+  });
 }
 
 export async function setPublished(

@@ -2,13 +2,15 @@ import { LANGUAGES } from '@city-guide/core/text';
 import { categorySchema } from '@city-guide/core/wire';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 import * as z from 'zod';
 import { ApiError } from '../errors';
 import type { Routes } from '../http/api';
 import { importElsewhere } from '../import/importElsewhere';
 import { MAX_FILE_BYTES, MEGABYTE } from '../import/limits';
 import { fileMessages } from '../import/messages';
-import { MAX_PHOTO_BYTES, savePhoto } from '../photos/store';
+import { uploadPhoto } from '../photos/lifetime';
+import { MAX_PHOTO_BYTES } from '../photos/store';
 
 /** Room beside the file for the ids of the spots to keep. */
 const FIELD_BYTES = 4 * MEGABYTE;
@@ -48,11 +50,11 @@ export const uploadRoutes: Routes = async (api, { db, dataDir, env, folder }) =>
   api.post('/photos', async (request, reply) => {
     const tooLarge = `The photo is larger than ${MAX_PHOTO_BYTES / MEGABYTE} MB.`;
     const { bytes } = await receive(request, MAX_PHOTO_BYTES, tooLarge);
-    return reply.code(201).send({ path: await savePhoto(db, bytes) });
+    return reply.code(201).send({ path: await uploadPhoto(db, bytes) });
   });
 
   // One import at a time, since each may take hundreds of megabytes.
-  let lastImport: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
   const database = { dataDir, url: env.DATABASE_URL, city: folder.city };
 
   api.post('/imports', { schema: { querystring: importQuerySchema } }, async (request, reply) => {
@@ -62,10 +64,7 @@ export const uploadRoutes: Routes = async (api, { db, dataDir, env, folder }) =>
       MAX_FILE_BYTES,
       fileMessages.tooLarge[query.language],
     );
-    const run = (): Promise<string> =>
-      importElsewhere({ ...query, bytes, fileName, database, keep: field.split(/\r?\n/) });
-    const report = lastImport.then(run, run);
-    lastImport = report;
-    return reply.type('application/json').send(await report);
+    const job = { ...query, bytes, fileName, database, keep: field.split(/\r?\n/) };
+    return reply.type('application/json').send(await inTurn(importElsewhere, job));
   });
 };

@@ -3,7 +3,10 @@ import type { Category } from '@city-guide/core/wire';
 import { listContent } from '../content/read';
 import { saveContent } from '../content/store';
 import type { Database } from '../db/database';
+import { inTransaction } from '../db/transactions';
 import { CommandError } from '../errors';
+import { settlePhotos } from '../photos/lifetime';
+import { listPhotos } from '../photos/store';
 import type { Services } from '../services';
 import { MAX_FILE_BYTES } from './limits';
 import { FileError, fileMessages } from './messages';
@@ -27,7 +30,7 @@ export async function previewImport(
   bytes: Uint8Array,
   options: ReadOptions & PlanOptions,
 ): Promise<ImportPlan> {
-  const file = await readRows(bytes, options);
+  const file = await readRows(bytes, { ...options, storedPhotos: db && (await listPhotos(db)) });
   const known = db ? (await listContent(db, 'spots')).map(toKnownSpot) : [];
   return planImport(file, known, options);
 }
@@ -35,7 +38,12 @@ export async function previewImport(
 /** Saves all of a plan or none of it. */
 export async function applyImport(db: Database, { rows, entries }: ImportPlan): Promise<void> {
   if (rows.length === 0) throw new FileError(fileMessages.nothingUsable);
-  if (entries.length > 0) await saveContent(db, { spots: entries });
+  if (entries.length === 0) return;
+  await inTransaction(db, async (trx) => {
+    await saveContent(trx, { spots: entries });
+    const photosOf = (side: 'before' | 'spot'): string[] => rows.flatMap((row) => row[side]?.photos ?? []);
+    await settlePhotos(trx, photosOf('before'), photosOf('spot'));
+  });
 }
 
 /** Imports one of a city's `seed` files, and tells the operator of the rows that it had to skip. */

@@ -152,6 +152,10 @@ export const rowMessages = {
     en: `"${quote(value)}" under "${quote(heading)}" cannot be read, and was left out.`,
     ja: `「${quote(heading)}」の「${quote(value)}」は読み取れないため、この値は取り込みません。`,
   }),
+  noSuchPhoto: (photo: string): Message => ({
+    en: `The photo "${quote(photo)}" is neither on this server nor an https address, and was left out.`,
+    ja: `写真「${quote(photo)}」は、削除済みか https のアドレスではないため取り込みません。`,
+  }),
   repeatedId: (row: number): Message => ({
     en: `The spot_id is the same as in row ${row}. Leave it empty for a new spot.`,
     ja: `spot_id が${row}行目と同じです。新しいスポットでは空欄にしてください。`,

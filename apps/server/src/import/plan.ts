@@ -10,7 +10,8 @@ import type { FileRows, SpotRow } from './readRows';
 export interface PlannedRow {
   row: number;
   spot: Spot;
-  isNew: boolean;
+  /** The spot as it is now, unless it is new. */
+  before?: Spot;
   /** The fields of an existing spot that change. */
   fields: string[];
 }
@@ -73,7 +74,7 @@ export function planImport(file: FileRows, known: KnownSpot[], options: PlanOpti
     const spot = before && fields.length === 0 ? before.item : Object.assign(merged, { updatedAt: now });
     const isThisFiles = !values.id && !file.isExport && replaced.has(before?.source ?? source);
     save(spot, before, isThisFiles ? originOf(row, before?.origin) : undefined);
-    plan.rows.push({ row: row.row, spot, isNew: !before, fields });
+    plan.rows.push({ row: row.row, spot, before: before?.item, fields });
   }
 
   const wasSkipped = skippedRowFinder(file);

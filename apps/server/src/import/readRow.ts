@@ -14,8 +14,10 @@ export interface RowContext {
   category: Category;
   utcOffset: string;
   bounds?: Bounds;
+  storedPhotos?: Set<string>;
 }
 
+const WEB_PHOTO = /^https:\/\/[^/]+\/./;
 const valuesSchema = spotSchema.partial();
 
 /** Useful to a visitor, but with no field of their own. */
@@ -44,9 +46,14 @@ const nonEmpty = <T>(list: T[]): T[] | undefined => (list.length > 0 ? list : un
 const lines = (text: string): string[] => text.split(/\r?\n/).filter(Boolean);
 
 /** Paths such as "ATTACH/1.jpg" lead nowhere outside the city's own system, and phones refuse plain http. */
-function readPhotos(row: Row): string[] {
+function readPhotos(row: Row, stored?: Set<string>): string[] {
   const text = row.text('photos');
-  return row.isExport ? lines(text) : text.split(/[\s;|]+/).filter((url) => /^https:\/\/[^/]+\/./.test(url));
+  if (!row.isExport) return text.split(/[\s;|]+/).filter((url) => WEB_PHOTO.test(url));
+  return lines(text).filter((photo) => {
+    const exists = WEB_PHOTO.test(photo) || (stored?.has(photo) ?? photo.startsWith('/photos/'));
+    if (!exists) row.warnings.push(rowMessages.noSuchPhoto(photo));
+    return exists;
+  });
 }
 
 function readCount(text: string): number | undefined {
@@ -54,7 +61,7 @@ function readCount(text: string): number | undefined {
   return digits === undefined ? undefined : Number(digits.replace(/\D/g, ''));
 }
 
-function readDetails(row: Row, { category, bounds }: RowContext): Partial<SpotValues> {
+function readDetails(row: Row, { category, bounds, storedPhotos }: RowContext): Partial<SpotValues> {
   const capacityColumn =
     category === 'parking' && !row.has('parkingCapacity') ? 'capacity' : 'parkingCapacity';
   return {
@@ -66,7 +73,7 @@ function readDetails(row: Row, { category, bounds }: RowContext): Partial<SpotVa
     address: readAddress(row) || undefined,
     hours: readHours(row) || undefined,
     phone: row.plain('phone') || undefined,
-    photos: nonEmpty(readPhotos(row)),
+    photos: nonEmpty(readPhotos(row, storedPhotos)),
     parkingCapacity: row.optional(capacityColumn, readCount),
     issuesFreeParking: row.optional('issuesFreeParking', readYesOrNo),
     published: row.optional('published', readYesOrNo),

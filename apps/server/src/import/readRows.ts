@@ -14,6 +14,8 @@ export interface ReadOptions {
   category: Category;
   /** Without a city, any position on Earth is taken, and times are Japan's. */
   city?: Pick<City, 'bounds' | 'utcOffset'>;
+  /** The uploaded photos that an export may name. Without them, it may name any. */
+  storedPhotos?: Set<string>;
 }
 
 export interface SpotRow {
@@ -82,14 +84,22 @@ function describeColumns(table: Table, columns: Columns, category: Category): Fi
 }
 
 /** Reads every row of a file, with no regard to what the database holds. */
-export async function readRows(bytes: Uint8Array, { category, city }: ReadOptions): Promise<FileRows> {
+export async function readRows(
+  bytes: Uint8Array,
+  { category, city, storedPhotos }: ReadOptions,
+): Promise<FileRows> {
   const table = await readTable(bytes);
   const { headings } = table;
   const columns = findColumns(headings);
   refuseRepeatedHeadings(table, columns);
   const file = describeColumns(table, columns, category);
   const layout = { headings, columns, isExport: file.isExport };
-  const context = { category, bounds: city?.bounds, utcOffset: city?.utcOffset ?? JAPAN_UTC_OFFSET };
+  const context = {
+    category,
+    storedPhotos,
+    bounds: city?.bounds,
+    utcOffset: city?.utcOffset ?? JAPAN_UTC_OFFSET,
+  };
   const firstRows = new Map<string, number>();
 
   for (const { row, cells, problem } of table.rows) {

@@ -4,9 +4,9 @@ import type { Language } from '@city-guide/core/text';
 import type { ImportPlan } from './plan';
 import type { RowRemark } from './readRows';
 
-export function digestOf({ rows, left }: ImportPlan): string {
+function digestOf({ rows, left }: ImportPlan): string {
   const hash = createHash('sha256');
-  for (const { row, spot, isNew, fields } of rows) hash.update(`${row} ${spot.id} ${isNew} ${fields}\n`);
+  for (const { row, spot, before, fields } of rows) hash.update(`${row} ${spot.id} ${!before} ${fields}\n`);
   for (const { id } of left) hash.update(`${id}\n`);
   return hash.digest('base64url');
 }
@@ -14,7 +14,7 @@ export function digestOf({ rows, left }: ImportPlan): string {
 export function toReport(plan: ImportPlan, language: Language): ImportReport {
   const { file, rows, left } = plan;
   const worded = ({ row, name, said }: RowRemark) => ({ row, name, reason: said[language] });
-  const added = rows.filter(({ isNew }) => isNew);
+  const added = rows.filter(({ before }) => !before);
   const changed = rows.filter(({ fields }) => fields.length > 0);
   return {
     added: added.map(({ row, spot }) => ({ row, name: spot.name })),

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { basename } from 'node:path';
 import { MAX_PHOTO_MEGABYTES } from '@city-guide/core/admin';
 import type { Metadata } from 'sharp';
 import type { Database } from '../db/database';
@@ -15,7 +16,7 @@ const isReady = ({ format, width, height, pages = 1, exif, xmp, icc }: Metadata)
   format === 'webp' && Math.max(width, height) <= LONGEST_SIDE && pages === 1 && !exif && !xmp && !icc;
 
 /** Upright, no larger than a phone needs, and with none of the camera's metadata, which may hold a position. */
-async function toWebp(bytes: Uint8Array): Promise<Buffer> {
+export async function toWebp(bytes: Uint8Array): Promise<Buffer> {
   const { default: sharp } = await import('sharp');
   try {
     const picture = sharp(bytes, { limitInputPixels: MAX_PHOTO_PIXELS, autoOrient: true });
@@ -33,16 +34,28 @@ async function toWebp(bytes: Uint8Array): Promise<Buffer> {
   }
 }
 
-/** Stores a picture and gives its path, which is the same for the same picture. */
-export async function savePhoto(db: Database, original: Uint8Array): Promise<string> {
-  const bytes = await toWebp(original);
+const pathOf = (id: string): string => `/photos/${id}.webp`;
+export const photoIdOf = (path: string): string => basename(path, '.webp');
+
+/** Gives the photo's path, which is the same for the same picture. */
+export async function insertPhoto(db: Database, bytes: Buffer): Promise<string> {
   const id = createHash('sha256').update(bytes).digest('hex').slice(0, 32);
   await db
     .insertInto('photos')
     .values({ id, bytes, type: 'image/webp' })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return `/photos/${id}.webp`;
+  return pathOf(id);
+}
+
+/** Stores a picture for content that is saved in the same transaction. */
+export async function savePhoto(trx: Database, original: Uint8Array): Promise<string> {
+  return insertPhoto(trx, await toWebp(original));
+}
+
+/** The path of every stored photo. */
+export async function listPhotos(db: Database): Promise<Set<string>> {
+  return new Set((await db.selectFrom('photos').select('id').execute()).map(({ id }) => pathOf(id)));
 }
 
 export function findPhoto(db: Database, id: string): Promise<{ bytes: Buffer; type: string } | undefined> {
