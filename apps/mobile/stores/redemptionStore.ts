@@ -51,13 +51,16 @@ export async function receiveRedemptions(ownerId: string, received: Redemption[]
   await redemptionsDocument.update((uses) => mergeRedemptions(uses, received, { ownerId, deviceId }));
 }
 
-/** Queues an account's uses again, for a server that may have lost them. */
-export async function resendRedemptions(ownerId: string): Promise<void> {
+/** Gives one account's uses to another, and sends them as that one's. */
+export async function moveRedemptions(fromOwnerId: string, toOwnerId: string): Promise<void> {
   await redemptionsDocument.update((uses) =>
-    amendUses(uses, (use) => use.ownerId === ownerId, { queued: true }),
+    amendUses(uses, (use) => use.ownerId === fromOwnerId, { ownerId: toOwnerId, queued: true }),
   );
   deliverQueue();
 }
+
+/** Queues an account's uses again, for a server that may have lost them. */
+export const resendRedemptions = (ownerId: string): Promise<void> => moveRedemptions(ownerId, ownerId);
 
 async function deliver(use: CouponUse): Promise<void> {
   const { ownerId, token } = useSession.getState();
