@@ -5,10 +5,12 @@ export const IS_PREVIEW = Platform.OS === 'web';
 
 export const APP_VERSION = Constants.expoConfig?.version ?? '';
 
-/** In development a phone finds the API on the machine that serves its code. */
-function defaultApiUrl(): string {
+function apiUrl(): string {
+  // The built preview belongs to the server that serves it, whatever address phones are built for.
   if (IS_PREVIEW && !__DEV__) return window.location.origin;
-  return `http://${Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost'}:8080`;
+  // In development a phone finds the API on the machine that serves its code.
+  const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  return process.env.EXPO_PUBLIC_API_URL?.replace(/\/$/, '') || `http://${metroHost}:8080`;
 }
 
-export const API_URL = (process.env.EXPO_PUBLIC_API_URL || defaultApiUrl()).replace(/\/$/, '');
+export const API_URL = apiUrl();
