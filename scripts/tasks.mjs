@@ -28,7 +28,7 @@ export function build(parts) {
   for (const [part, { task, workspace }] of Object.entries(BUILDS)) {
     if (parts.length > 0 && !parts.includes(part)) continue;
     whenChanged(`dist/${part}/.built`, [workspace, 'packages/core', 'package-lock.json'], () => {
-      npm(task, ['run', '--silent', 'build', '--workspace', workspace]);
+      npm(task, ['run', '--silent', 'build', '--workspace', workspace], { quiet: true });
       if (part !== 'server') precompress(join(ROOT, 'dist', part));
     });
   }

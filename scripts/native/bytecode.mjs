@@ -14,11 +14,15 @@ const CAN_COMPILE = process.platform !== 'linux' || process.arch === 'x64';
  */
 export function checkBytecode(scratch) {
   const out = join(scratch, 'export');
-  npm('Exporting for iOS and Android', [
-    ...['exec', '--workspace', 'apps/mobile', '--', 'expo', 'export', '--output-dir', out],
-    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-    ...(CAN_COMPILE ? [] : ['--no-bytecode']),
-  ]);
+  npm(
+    'Exporting for iOS and Android',
+    [
+      ...['exec', '--workspace', 'apps/mobile', '--', 'expo', 'export', '--output-dir', out],
+      ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+      ...(CAN_COMPILE ? [] : ['--no-bytecode']),
+    ],
+    { quiet: true },
+  );
   const { fileMetadata } = JSON.parse(readFileSync(join(out, 'metadata.json'), 'utf8'));
   return PLATFORMS.map((platform) => {
     const megabytes = statSync(join(out, fileMetadata[platform].bundle)).size / 1e6;
