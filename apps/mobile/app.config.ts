@@ -51,6 +51,13 @@ function readCityBundle(projectRoot: string): { plugins: Plugins; content?: unkn
   };
 }
 
+/** The stores want a higher number with each upload. */
+function buildNumber(): number {
+  const text = process.env.APP_BUILD || '1';
+  if (!/^[1-9]\d{0,8}$/.test(text)) throw new Error(`APP_BUILD is "${text}". Give a whole number from 1 up.`);
+  return Number(text);
+}
+
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const appId = process.env.APP_ID || 'org.example.cityguide';
   const bundle = readCityBundle(projectRoot);
@@ -73,11 +80,13 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     ),
     ios: {
       bundleIdentifier: appId,
+      buildNumber: String(buildNumber()),
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleAllowMixedLocalizations: true },
     },
     android: {
       package: appId,
+      versionCode: buildNumber(),
       adaptiveIcon: {
         backgroundColor: ACCENT,
         foregroundImage: `${IMAGES}/adaptive-icon.png`,

@@ -77,6 +77,10 @@ function checkAndroid(main, basemap) {
       'android: lets stored data grow past 6 MB',
       read(main, '../../../gradle.properties').includes('AsyncStorage_db_size_in_MB=64'),
     ],
+    [
+      'android: has the build number',
+      read(main, '../../build.gradle').includes(`versionCode ${process.env.APP_BUILD}`),
+    ],
     ['android: draws edge to edge', read(main, 'res/values/styles.xml').includes('Theme.EdgeToEdge')],
     ['android: has an adaptive icon', existsSync(join(main, 'res/mipmap-anydpi-v26/ic_launcher.xml'))],
     ['android: has a splash image', existsSync(join(main, 'res/drawable-xxhdpi/splashscreen_logo.png'))],
@@ -105,6 +109,7 @@ function checkIos(app, basemap) {
     ['ios: no location in the background', !plist.includes('<string>location</string>')],
     ['ios: says why it wants location, in Japanese', JAPANESE.test(reason('ja'))],
     ['ios: says why it wants location, in English', reason('en').includes('location')],
+    ['ios: has the build number', plist.includes(`<string>${process.env.APP_BUILD}</string>`)],
     ['ios: opens cityguide:// links', plist.includes('<string>cityguide</string>')],
     [
       'ios: has an icon',
@@ -121,7 +126,7 @@ function checkIos(app, basemap) {
 }
 
 /**
- * Runs `expo prebuild` on a copy of the app, with the bundle in CITY_BUNDLE.
+ * Runs `expo prebuild` on a copy of the app, with CITY_BUNDLE and APP_BUILD set.
  * @param {string} scratch
  * @returns {Findings}
  */
