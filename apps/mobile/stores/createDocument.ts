@@ -1,17 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { inTurnWithTabs, onStoredByOtherTab, SHARES_STORAGE } from '@/utils/otherTabs';
 import { reportError } from '@/utils/reportError';
+import { readText, writeText } from './storedText';
 
 /** The version of everything under `user:`. A change of shape raises it and migrates in `read`. */
 export const USER_DATA_FORMAT = 1;
-
-/** Android writes a larger value without complaint, but can never read it back. */
-const MOST_BYTES = 2_000_000;
-
-/** A UTF-16 unit takes at most three bytes, so most documents need no encoding to tell. */
-const isTooLarge = (text: string): boolean =>
-  text.length * 3 > MOST_BYTES && new TextEncoder().encode(text).length > MOST_BYTES;
 
 /** The change was not made: storage is full or failing, or what it holds cannot be read. */
 export class NotSavedError extends Error {}
@@ -25,13 +19,13 @@ export interface UserDocument<Value> {
   useStore: UseBoundStore<StoreApi<DocumentState<Value>>>;
   /** Reads it, unless that is done already. Call it again to retry an unreadable one. */
   load: () => Promise<void>;
-  /** Stores the change, and only then shows it. Changes run one at a time, each on the latest value. */
+  /** Stores the change, and only then shows it. Changes take turns, across tabs too, each on the latest value. */
   update: (change: (value: Value) => Value) => Promise<Value>;
   /** Moves an unreadable document to another key, where it can still be recovered, and starts empty. */
   setAside: () => Promise<void>;
 }
 
-/** User data in one AsyncStorage value, so that a write happens whole or not at all. */
+/** User data that is written whole or not at all. */
 export function createDocument<Value>(
   name: string,
   schema: z.ZodType<Value>,
@@ -41,6 +35,8 @@ export function createDocument<Value>(
   const envelopeSchema = z.object({ format: z.literal(USER_DATA_FORMAT), value: schema });
   const useStore = create<DocumentState<Value>>(() => ({ status: 'loading', value: empty }));
   let queue: Promise<unknown> = Promise.resolve();
+  /** The text that the shown value came from, where another tab could replace it. */
+  let known: string | null | undefined;
 
   function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
     const result = queue.then(work);
@@ -48,18 +44,32 @@ export function createDocument<Value>(
     return result;
   }
 
+  function show(value: Value, text: string | null): void {
+    if (SHARES_STORAGE) known = text;
+    useStore.setState({ status: 'ready', value });
+  }
+
   async function read(): Promise<void> {
-    if (useStore.getState().status === 'ready') return;
+    const isReady = useStore.getState().status === 'ready';
+    if (isReady && !SHARES_STORAGE) return;
     try {
-      const stored = await AsyncStorage.getItem(key);
-      useStore.setState({
-        status: 'ready',
-        value: stored === null ? empty : envelopeSchema.parse(JSON.parse(stored)).value,
-      });
+      const text = await readText(key);
+      if (isReady && text === known) return;
+      show(text === null ? empty : envelopeSchema.parse(JSON.parse(text)).value, text);
     } catch {
       reportError(new Error(`${key} could not be read`));
       useStore.setState({ status: 'unreadable' });
     }
+  }
+
+  async function store(value: Value): Promise<void> {
+    const text = JSON.stringify({ format: USER_DATA_FORMAT, value });
+    try {
+      await writeText(key, text);
+    } catch (cause) {
+      throw new NotSavedError(`${key} could not be written`, { cause });
+    }
+    show(value, text);
   }
 
   async function write(change: (value: Value) => Value): Promise<Value> {
@@ -67,31 +77,25 @@ export function createDocument<Value>(
     const { status, value: before } = useStore.getState();
     if (status !== 'ready') throw new NotSavedError(`${key} is unreadable`);
     const value = change(before);
-    if (value === before) return value;
-    const text = JSON.stringify({ format: USER_DATA_FORMAT, value });
-    if (isTooLarge(text)) throw new NotSavedError(`${key} would be too large to read back`);
-    try {
-      await AsyncStorage.setItem(key, text);
-    } catch (cause) {
-      throw new NotSavedError(`${key} could not be written`, { cause });
-    }
-    useStore.setState({ value });
+    if (value !== before) await store(value);
     return value;
   }
 
   async function setAside(): Promise<void> {
     await read();
     if (useStore.getState().status === 'ready') return;
-    const stored = await AsyncStorage.getItem(key);
-    if (stored !== null) await AsyncStorage.setItem(`${key}:unreadable:${Date.now()}`, stored);
-    await AsyncStorage.removeItem(key);
-    await read();
+    const text = await readText(key);
+    if (text !== null) await writeText(`${key}:unreadable:${Date.now()}`, text);
+    await store(empty);
   }
+
+  const load = (): Promise<void> => inTurn(read);
+  onStoredByOtherTab(key, load);
 
   return {
     useStore,
-    load: () => inTurn(read),
-    update: (change) => inTurn(() => write(change)),
-    setAside: () => inTurn(setAside),
+    load,
+    update: (change) => inTurn(() => inTurnWithTabs(() => write(change))),
+    setAside: () => inTurn(() => inTurnWithTabs(setAside)),
   };
 }

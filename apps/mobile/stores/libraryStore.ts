@@ -5,6 +5,7 @@ import {
   libraryOf,
   withLibrary,
 } from '@city-guide/core/library';
+import { create } from 'zustand';
 import { now } from './clockStore';
 import { onForeground } from './connectionStore';
 import { createDocument, type DocumentState } from './createDocument';
@@ -23,12 +24,16 @@ export const useLibrary = (): Library => useLibraryPart((library) => library);
 export const useLibraryStatus = (): DocumentState<Libraries>['status'] =>
   libraryDocument.useStore(({ status }) => status);
 
+/** Counts the user's changes in this copy of the app, as against what a sync or another tab stores. */
+export const useEditCount = create(() => 0);
+
 /** Stores a change, and only then shows it. It rejects with `LimitError` or `NotSavedError`. */
 export async function changeLibrary(change: (library: Library, now: number) => Library): Promise<void> {
   await libraryDocument.update((libraries) => {
     const { ownerId } = useSession.getState();
     return withLibrary(libraries, ownerId, change(libraryOf(libraries, ownerId), now()));
   });
+  useEditCount.setState((count) => count + 1);
 }
 
 export function startLibrary(): () => void {

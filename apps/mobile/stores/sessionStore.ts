@@ -2,6 +2,7 @@ import type { Session } from '@city-guide/core/wire';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { setCredentials } from '@/api/client';
+import { onStoredByOtherTab } from '@/utils/otherTabs';
 import { reportError } from '@/utils/reportError';
 import { deleteSecret, readSecret, writeSecret } from '@/utils/secrets';
 import { NotSavedError } from './createDocument';
@@ -48,9 +49,11 @@ export async function loadSession(): Promise<void> {
   setCredentials({ token: () => useSession.getState().token, onRefused: dropToken });
   try {
     const stored = await readSecret(KEY);
-    if (stored) useSession.setState(stateSchema.parse(JSON.parse(stored)));
+    useSession.setState(stored ? stateSchema.parse(JSON.parse(stored)) : GUEST);
   } catch {
     // A parser's own message could quote the token.
     reportError(new Error('The session could not be read'));
   }
 }
+
+onStoredByOtherTab(`secret:${KEY}`, loadSession);

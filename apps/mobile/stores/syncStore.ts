@@ -1,4 +1,4 @@
-import { type Libraries, libraryOf, withLibrary } from '@city-guide/core/library';
+import { libraryOf, withLibrary } from '@city-guide/core/library';
 import {
   adoptGuestRecords,
   countUnsent,
@@ -14,7 +14,7 @@ import { reportError } from '@/utils/reportError';
 import { noteServerTime, now } from './clockStore';
 import { keepInSync, useConnection } from './connectionStore';
 import { createPreferences } from './createPreferences';
-import { libraryDocument, useLibraryPart } from './libraryStore';
+import { libraryDocument, useEditCount, useLibraryPart } from './libraryStore';
 import { oneAtATime } from './oneAtATime';
 import { receiveRedemptions, resendRedemptions } from './redemptionStore';
 import { useSession } from './sessionStore';
@@ -42,9 +42,6 @@ const useLastSync = createPreferences(
 const AT_REST = { refused: 0, syncing: false, failed: false };
 const useProgress = create(() => AT_REST);
 
-/** What a round itself stored, which must not start another. */
-const storedByRound = new WeakSet<Libraries>();
-
 /** How the sync of the account that the app shows stands. */
 export function useSyncStatus(): SyncStatus {
   const ownerId = useSession((session) => session.ownerId);
@@ -68,9 +65,7 @@ function storageOf(ownerId: string): SyncStorage {
     async update(change) {
       const stored = await libraryDocument.update((libraries) => {
         requireShown(ownerId);
-        const next = withLibrary(libraries, ownerId, change(libraryOf(libraries, ownerId)));
-        if (next !== libraries) storedByRound.add(next);
-        return next;
+        return withLibrary(libraries, ownerId, change(libraryOf(libraries, ownerId)));
       });
       return libraryOf(stored, ownerId);
     },
@@ -130,9 +125,9 @@ export function startSync(): () => void {
       useProgress.setState(AT_REST);
       void syncNow();
     }),
-    libraryDocument.useStore.subscribe(({ value }) => {
+    useEditCount.subscribe(() => {
       const { ownerId } = useSession.getState();
-      if (ownerId === null || storedByRound.has(value)) return;
+      if (ownerId === null) return;
       clearTimeout(timer);
       timer = setTimeout(() => {
         if (countUnsent(libraryOf(libraryDocument.useStore.getState().value, ownerId)) > 0) void syncNow();

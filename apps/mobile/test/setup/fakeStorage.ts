@@ -3,6 +3,15 @@ import { device } from '../device';
 const MOST_IN_A_VALUE = 2_000_000;
 const MOST_IN_ALL = 6_000_000;
 
+/** One transaction, in which text becomes UTF-8. */
+async function multiSet(pairs: [string, string][]) {
+  for (const [key, value] of pairs) device.beforeStorage('write', key, value);
+  const values = [...new Map([...device.storage, ...pairs]).values()];
+  if (values.reduce((sum, each) => sum + Buffer.byteLength(each), 0) > MOST_IN_ALL)
+    throw new Error('database or disk is full');
+  for (const [key, value] of pairs) device.storage.set(key, Buffer.from(value).toString());
+}
+
 /** AsyncStorage with Android's limits. */
 export const asyncStorage = {
   getItem: async (key: string) => {
@@ -12,13 +21,8 @@ export const asyncStorage = {
       throw new Error('Row too big to fit into CursorWindow');
     return value;
   },
-  setItem: async (key: string, value: string) => {
-    device.beforeStorage('write', key, value);
-    const values = [...new Map(device.storage).set(key, value).values()];
-    if (values.reduce((sum, each) => sum + Buffer.byteLength(each), 0) > MOST_IN_ALL)
-      throw new Error('database or disk is full');
-    device.storage.set(key, value);
-  },
+  setItem: (key: string, value: string) => multiSet([[key, value]]),
+  multiSet,
   removeItem: async (key: string) => {
     device.beforeStorage('write', key);
     device.storage.delete(key);
