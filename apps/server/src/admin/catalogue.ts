@@ -1,9 +1,10 @@
 import { foldText } from '@city-guide/core/spots';
 import type { ContentKind, Notice, Spot, TransportGuide, TrialProgram } from '@city-guide/core/wire';
+import pLimit from 'p-limit';
 import * as z from 'zod';
 import { readPosition } from '../content/read';
-import type { Database } from '../db/database';
-import { inPages } from '../db/transactions';
+import type { Database, Tables } from '../db/schema';
+import { inBatches } from '../db/transactions';
 
 const SORT_FIELDS = ['name', 'category', 'published', 'updatedAt', 'startsAt'] as const;
 type SortField = (typeof SORT_FIELDS)[number];
@@ -25,7 +26,11 @@ interface Card extends Record<SortField, string | number> {
 
 type AnyItem = Partial<Spot & Notice & TransportGuide & TrialProgram>;
 
-function toCard(id: string, item: AnyItem, draft: number, revision: number): Card {
+type Saved = Pick<Tables['content'], 'id' | 'data' | 'draft' | 'revision'>;
+
+function toCard({ id, data, draft, revision }: Saved): Card | undefined {
+  if (data === null) return undefined;
+  const item = JSON.parse(data) as AnyItem;
   const { name, nameKana, nameEn, aliases = [], address, phone, title, titleEn, couponCode } = item;
   return {
     id,
@@ -41,13 +46,14 @@ function toCard(id: string, item: AnyItem, draft: number, revision: number): Car
 }
 
 const compare = (a: string | number, b: string | number): number => Number(a > b) - Number(a < b);
+const by = (field: SortField) => (a: Card, b: Card) => compare(a[field], b[field]) || compare(a.id, b.id);
 
 /** What the lists search and sort by, for one kind of content. Each search first reads what was saved since the last. */
 export class Catalogue {
   #cards = new Map<string, Card>();
   #sorted = new Map<SortField, Card[]>();
   #position = { epoch: '', counter: -1 };
-  #refreshed: Promise<unknown> = Promise.resolve();
+  readonly #inTurn = pLimit(1);
 
   constructor(
     private readonly db: Database,
@@ -56,8 +62,7 @@ export class Catalogue {
 
   /** The ids of all that match, in order. */
   async search({ q, category, published, sort, order }: Search): Promise<string[]> {
-    const refresh = (): Promise<void> => this.#refresh();
-    await (this.#refreshed = this.#refreshed.then(refresh, refresh));
+    await this.#inTurn(() => this.#refresh());
     const words = foldText(q).split(/\s+/).filter(Boolean);
     const ids = this.#sortedBy(sort)
       .filter(
@@ -71,32 +76,36 @@ export class Catalogue {
   }
 
   #sortedBy(field: SortField): Card[] {
-    const cards =
-      this.#sorted.get(field) ??
-      [...this.#cards.values()].sort((a, b) => compare(a[field], b[field]) || compare(a.id, b.id));
+    const cards = this.#sorted.get(field) ?? [...this.#cards.values()].sort(by(field));
     this.#sorted.set(field, cards);
     return cards;
+  }
+
+  /** The cards of the items saved since a revision. A deleted item has none. */
+  async #readSince(revision: number): Promise<Map<string, Card | undefined>> {
+    const ofKind = this.db.selectFrom('content').select('id').where('kind', '=', this.kind);
+    const ids = (await ofKind.where('revision', '>', revision).execute()).map(({ id }) => id);
+    const saved = new Map<string, Card | undefined>();
+    await inBatches(ids, async (batch) => {
+      for (const row of await ofKind.select(['data', 'draft', 'revision']).where('id', 'in', batch).execute())
+        saved.set(row.id, toCard(row));
+    });
+    return saved;
   }
 
   async #refresh(): Promise<void> {
     const position = await readPosition(this.db);
     const isSameHistory = position.epoch === this.#position.epoch;
     if (isSameHistory && position.counter === this.#position.counter) return;
-    const cards = new Map(isSameHistory ? this.#cards : []);
-    const saved = this.db
-      .selectFrom('content')
-      .select(['id', 'data', 'draft', 'revision'])
-      .where('kind', '=', this.kind)
-      .where('revision', '>', isSameHistory ? this.#position.counter : -1)
-      .orderBy('id');
-    for await (const rows of inPages((after, limit) =>
-      saved.where('id', '>', after).limit(limit).execute(),
-    )) {
-      for (const { id, data, draft, revision } of rows) {
-        if (data === null) cards.delete(id);
-        else cards.set(id, toCard(id, JSON.parse(data) as AnyItem, draft, revision));
-      }
-    }
-    [this.#cards, this.#sorted, this.#position] = [cards, new Map(), position];
+    const saved = await this.#readSince(isSameHistory ? this.#position.counter : -1);
+    if (!isSameHistory) [this.#cards, this.#sorted] = [new Map(), new Map()];
+    const stale = new Set([...saved.keys()].map((id) => this.#cards.get(id)));
+    const fresh = [...saved.values()].filter((card) => card !== undefined);
+    for (const id of saved.keys()) this.#cards.delete(id);
+    for (const card of fresh) this.#cards.set(card.id, card);
+    // Sorting a list that is nearly in order takes one pass.
+    for (const [field, cards] of this.#sorted)
+      this.#sorted.set(field, [...cards.filter((card) => !stale.has(card)), ...fresh].sort(by(field)));
+    this.#position = position;
   }
 }

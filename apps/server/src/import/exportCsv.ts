@@ -44,6 +44,7 @@ const COLUMNS: [heading: string, cell: (spot: Spot, utcOffset: string) => Cell][
     `災害種別_${HAZARD_NAMES[kind]}`,
     (spot) => hazardCell(spot, kind),
   ]),
+  ['spot_updated', (spot, utcOffset) => instantCell(spot.updatedAt, utcOffset)],
 ];
 
 // Text is always quoted, or a spreadsheet that splits at semicolons could find a formula inside a cell.

@@ -49,6 +49,7 @@ const HAZARD_HEADINGS = Object.fromEntries(
 
 const HEADINGS = {
   spotId: ['spot_id'],
+  spotUpdated: ['spot_updated'],
   key: words('共通ID ID 施設ID 識別子 管理番号 identifier'),
   serial: words('NO 番号 通し番号 連番 #property'),
   name: NAMES,

@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Spot } from '@city-guide/core/wire';
 
 export type Place = Pick<Spot, 'name' | 'lat' | 'lng' | 'eventStart'> & { address?: string };
 
-const digest = (text: string): string => createHash('sha256').update(text).digest('hex').slice(0, 16);
+const digest = (text: string): string => hash('sha256', text).slice(0, 16);
 
 export const foldName = (text: string): string => text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 

@@ -39,8 +39,10 @@ export async function previewImport(
 export async function applyImport(db: Database, { rows, entries }: ImportPlan): Promise<void> {
   if (rows.length === 0) throw new FileError(fileMessages.nothingUsable);
   if (entries.length === 0) return;
+  // Ids are hashes. In the file's order, each row would land on another page of each index.
+  const spots = entries.toSorted((a, b) => (a.item.id < b.item.id ? -1 : 1));
   await inTransaction(db, async (trx) => {
-    await saveContent(trx, { spots: entries });
+    await saveContent(trx, { spots });
     const photosOf = (side: 'before' | 'spot'): string[] => rows.flatMap((row) => row[side]?.photos ?? []);
     await settlePhotos(trx, photosOf('before'), photosOf('spot'));
   });
@@ -55,7 +57,7 @@ export async function importFile(
   try {
     const bytes = await readImportFile(path);
     const plan = await previewImport(db, bytes, { category, city: folder.city, fileName: path });
-    const [first, ...others] = plan.file.skipped;
+    const [first, ...others] = plan.skipped;
     if (first) {
       const more =
         others.length > 0 ? ` To see the ${others.length} other skipped rows, import it with --dry-run.` : '';

@@ -35,7 +35,8 @@ export const filledFields = (values: SpotValues): string[] =>
 
 export function newSpot(values: SpotValues, id: string, updatedAt: string): Spot {
   const spot: Record<string, unknown> = { id, published: true, updatedAt, ...BLANK };
-  for (const [field, value] of Object.entries(values)) if (value !== undefined) spot[field] = value;
+  let field: keyof SpotValues;
+  for (field in values) if (values[field] !== undefined) spot[field] = values[field];
   return spot as Spot;
 }
 

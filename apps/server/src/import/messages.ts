@@ -78,8 +78,8 @@ export const fileMessages = {
   unknownHeadings: (headings: string[]): Message => {
     const found = headings.slice(0, MOST_HEADINGS_QUOTED).map(quote).join(', ');
     return {
-      en: `The file needs columns for the name (名称 or name), latitude (緯度 or latitude) and longitude (経度 or longitude). Found: ${found || 'none'}.`,
-      ja: `「名称」「緯度」「経度」（または name・latitude・longitude）の列が必要です。見つかった列：${found || 'なし'}`,
+      en: `The file needs columns for the name (名称 or name), latitude (緯度 or latitude) and longitude (経度 or longitude). Found: ${found || 'none'}. If those are garbled, save the file as XLSX.`,
+      ja: `「名称」「緯度」「経度」（または name・latitude・longitude）の列が必要です。見つかった列：${found || 'なし'}（文字化けしている場合は、XLSXで保存し直してください）`,
     };
   },
   repeatedHeading: (heading: string): Message => ({
@@ -156,6 +156,10 @@ export const rowMessages = {
     en: `The photo "${quote(photo)}" is neither on this server nor an https address, and was left out.`,
     ja: `写真「${quote(photo)}」は、削除済みか https のアドレスではないため取り込みません。`,
   }),
+  outdated: {
+    en: 'The spot has been saved since this file was exported. Export it again, or empty spot_updated to replace the newer version.',
+    ja: 'このスポットは、ファイルを書き出したあとに更新されています。書き出し直すか、上書きする場合は spot_updated を空欄にしてください。',
+  },
   repeatedId: (row: number): Message => ({
     en: `The spot_id is the same as in row ${row}. Leave it empty for a new spot.`,
     ja: `spot_id が${row}行目と同じです。新しいスポットでは空欄にしてください。`,

@@ -4,8 +4,9 @@ import type { ContentEntry } from '../content/store';
 import { foldName, idMaker } from './identity';
 import { matchRows } from './match';
 import { changedFields, filledFields, mergeRow, newSpot } from './merge';
+import { rowMessages } from './messages';
 import { type KnownSpot, type Origin, sourceOf } from './origin';
-import type { FileRows, SpotRow } from './readRows';
+import type { FileRows, RowRemark, SpotRow } from './readRows';
 
 export interface PlannedRow {
   row: number;
@@ -19,6 +20,8 @@ export interface PlannedRow {
 export interface ImportPlan {
   file: FileRows;
   rows: PlannedRow[];
+  /** The rows that could not be read, and those that would undo a newer edit. */
+  skipped: RowRemark[];
   /** Published spots that an earlier edition of the file had and this one lacks. */
   left: Spot[];
   /** What to save. Each entry is refused if its spot has been saved since the plan was made. */
@@ -38,6 +41,9 @@ const originOf = ({ key, print, values }: SpotRow, earlier?: Origin): Origin => 
   filled: [...new Set([...(earlier?.filled ?? []), ...filledFields(values)])],
 });
 
+const isOutdated = ({ savedMs }: SpotRow, spot: Spot): boolean =>
+  savedMs !== undefined && savedMs < Date.parse(spot.updatedAt);
+
 /** A spot whose row was skipped is still in the file: a typing slip must not unpublish a shelter. */
 function skippedRowFinder({ skipped, columns }: FileRows): (spot: KnownSpot) => boolean {
   const names = new Set(skipped.map(({ name }) => foldName(name)));
@@ -54,7 +60,7 @@ export function planImport(file: FileRows, known: KnownSpot[], options: PlanOpti
   const { pairs, replaced, unmatched } = matchRows(file, known, options.category, source);
   const givenIds = file.rows.flatMap(({ values }) => values.id ?? []);
   const makeId = idMaker(new Set([...known.map(({ item }) => item.id), ...givenIds]));
-  const plan: ImportPlan = { file, rows: [], left: [], entries: [] };
+  const plan: ImportPlan = { file, rows: [], skipped: [...file.skipped], left: [], entries: [] };
 
   /** With an origin, the spot becomes this file's. */
   const save = (item: Spot, before?: KnownSpot, origin?: Origin): void => {
@@ -71,11 +77,17 @@ export function planImport(file: FileRows, known: KnownSpot[], options: PlanOpti
       ? mergeRow(before, values, file)
       : newSpot(values, values.id ?? makeId(values.category, row.print), now);
     const fields = before ? changedFields(before.item, merged) : [];
+    if (before && fields.length > 0 && isOutdated(row, before.item)) {
+      plan.skipped.push({ row: row.row, name: values.name, key: row.key, said: rowMessages.outdated });
+      continue;
+    }
     const spot = before && fields.length === 0 ? before.item : Object.assign(merged, { updatedAt: now });
     const isThisFiles = !values.id && !file.isExport && replaced.has(before?.source ?? source);
     save(spot, before, isThisFiles ? originOf(row, before?.origin) : undefined);
     plan.rows.push({ row: row.row, spot, before: before?.item, fields });
   }
+
+  plan.skipped.sort((a, b) => a.row - b.row);
 
   const wasSkipped = skippedRowFinder(file);
   const kept = new Set(options.keep === 'all' ? unmatched.map(({ item }) => item.id) : options.keep);

@@ -1,4 +1,10 @@
-import { type Category, type City, HAZARD_KINDS, type HazardKind } from '@city-guide/core/wire';
+import {
+  type Category,
+  type City,
+  HAZARD_KINDS,
+  type HazardKind,
+  instantSchema,
+} from '@city-guide/core/wire';
 import { readTable } from './formats/readTable';
 import { isFilled, type Table } from './formats/table';
 import { type Columns, findColumns, foldHeading } from './headings';
@@ -24,6 +30,8 @@ export interface SpotRow {
   /** The row's id or number in the city's own list, if it has one. */
   key: string;
   print: string;
+  /** In an export, when the spot had last been saved. */
+  savedMs?: number;
 }
 
 export interface RowRemark {
@@ -83,6 +91,9 @@ function describeColumns(table: Table, columns: Columns, category: Category): Fi
   };
 }
 
+const readInstant = (text: string): number | undefined =>
+  instantSchema.safeParse(text).success ? Date.parse(text) : undefined;
+
 /** Reads every row of a file, with no regard to what the database holds. */
 export async function readRows(
   bytes: Uint8Array,
@@ -120,8 +131,9 @@ export async function readRows(
       file.skipped.push(remark(rowMessages.repeatedId(twin)));
       continue;
     }
+    const savedMs = reader.optional('spotUpdated', readInstant);
     file.warnings.push(...reader.warnings.map(remark));
-    file.rows.push({ row, values, key, print });
+    file.rows.push({ row, values, key, print, savedMs });
   }
   return file;
 }

@@ -20,7 +20,7 @@ export function toReport(plan: ImportPlan, language: Language): ImportReport {
     added: added.map(({ row, spot }) => ({ row, name: spot.name })),
     changed: changed.map(({ row, spot, fields }) => ({ row, name: spot.name, fields })),
     unchanged: rows.length - added.length - changed.length,
-    skipped: file.skipped.map(worded),
+    skipped: plan.skipped.map(worded),
     warnings: file.warnings.map(worded),
     left: left.map(({ id, name, address }) => ({ id, name, address })),
     notes: file.notes.map((note) => note[language]),

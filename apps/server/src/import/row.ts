@@ -2,7 +2,7 @@ import { unprotectText } from './cells/spreadsheetText';
 import type { Column, Columns } from './headings';
 import { type Message, rowMessages } from './messages';
 
-export interface Layout {
+interface Layout {
   headings: string[];
   columns: Columns;
   /** The file came from our own export, so its text is taken exactly as it stands. */
@@ -11,7 +11,13 @@ export interface Layout {
 
 const INVISIBLE = /[^\P{Cc}\n\t]|[\u200B\uFEFF]/gu;
 
-const tidy = (cell: string): string => cell.replace(/\r\n?/g, '\n').replace(INVISIBLE, '').trim().normalize();
+/** ASCII, kana, common kanji and hazard marks: most cells hold nothing else, and normalizing leaves these alone. */
+const PLAIN = /^[ -~、。〜○×ぁ-ゖァ-ー一-鿿]*$/;
+
+function tidy(cell: string): string {
+  if (PLAIN.test(cell)) return cell.trim();
+  return cell.replace(/\r\n?/g, '\n').replace(INVISIBLE, '').trim().normalize();
+}
 
 /** One row's cells, by what their columns mean. */
 export class Row {
@@ -43,7 +49,8 @@ export class Row {
 
   /** With full-width digits and half-width kana in their usual forms. */
   plain(column: Column): string {
-    return this.isExport ? this.text(column) : this.text(column).normalize('NFKC');
+    const text = this.text(column);
+    return this.isExport || PLAIN.test(text) ? text : text.normalize('NFKC');
   }
 
   /** Reads a value that the spot can do without. The editor is told of one that cannot be read. */

@@ -1,5 +1,6 @@
 // A photo is kept while any content names it, or while it waits in a form that has not been saved.
 import { DAY_MS } from '@city-guide/core/time';
+import { CONTENT_KINDS } from '@city-guide/core/wire';
 import type { Database } from '../db/database';
 import { writeMeta } from '../db/meta';
 import { inBatches, inPages, inTransaction, lock } from '../db/transactions';
@@ -33,7 +34,7 @@ export async function uploadPhoto(db: Database, original: Uint8Array): Promise<s
 async function findUsed(db: Database): Promise<Set<string>> {
   const used = new Set<string>();
   const naming = db.selectFrom('content').where('data', 'like', '%/photos/%');
-  for (const { kind } of await db.selectFrom('content').select('kind').distinct().execute()) {
+  for (const kind of CONTENT_KINDS) {
     const items = naming.select(['id', 'data']).where('kind', '=', kind).orderBy('id');
     for await (const page of inPages((after, limit) => items.where('id', '>', after).limit(limit).execute()))
       for (const { data } of page) for (const path of data?.match(ANY_PHOTO) ?? []) used.add(path);

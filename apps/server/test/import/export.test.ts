@@ -92,6 +92,20 @@ it('is what Excel opens as UTF-8 without turning text into numbers or dates', as
   expect(chunks[1]).toContain(`"'1-2-3","'0312345678"`);
 });
 
+it('does not undo what was saved after it was made, unless told to', async () => {
+  const [a, b] = [spot('a'), spot('b')];
+  const file = await exported([a, { ...b, name: '直した名前' }]);
+  const newer = { ...a, phone: '000-1', updatedAt: '2099-01-01T00:00:00Z' };
+  const known = [newer, b].map((item) => ({ item, revision: 1 }));
+  const options = { category: 'shop', fileName: 'spots.csv' } as const;
+  const plan = async (text: string) => planImport(await readRows(Buffer.from(text), options), known, options);
+  expect(await plan(file)).toMatchObject({
+    skipped: [{ row: 2, said: { en: expect.stringContaining('saved since') } }],
+    entries: [{ item: { id: 'b', name: '直した名前' } }],
+  });
+  expect((await plan(file.replace(/"\d{4}-[^"]*"\r/, '\r'))).entries).toHaveLength(2);
+});
+
 it('refuses a copied row that still has its id', async () => {
   const { added, skipped } = await read(await exported([spot('a'), spot('a', { name: '写し' })]));
   expect(added).toHaveLength(1);

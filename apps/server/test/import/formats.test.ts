@@ -160,6 +160,7 @@ describe('a file is refused with its cause', () => {
     ],
     ['two columns that disagree', () => lines('name,lat,lng,津波,津波', 'A,33.5,138,1,'), /Two columns/],
     ['cut-off JSON', () => '{"features": [', /not valid JSON/],
+    ['GeoJSON under a comment', () => `// shelters\n${collection()}`, /not valid JSON/],
     ['other JSON', () => '[{"name": "A"}]', /not GeoJSON/],
     ['a control character', () => CLEAN.replace('山', '\x1b'), /Line 3 holds a control character/],
     ['an .xls file', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), /not CSV, XLSX or GeoJSON/],
@@ -192,4 +193,22 @@ describe('a file is refused with its cause', () => {
       { seed: 1, numRuns: 300 },
     );
   });
+});
+
+it('gives any name in one Unicode form, with nothing invisible in it', async () => {
+  const character = fc.integer({ min: 0x20, max: 0xfffd }).filter((code) => code < 0xd800 || code > 0xdfff);
+  const tricky = fc.constantFrom('か\u3099', '\u200B', 'ｶﾞ', '１', '　', '校');
+  const unit = fc.oneof(
+    character.map((code) => String.fromCharCode(code)),
+    tricky,
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit, maxLength: 3 }), async (text) => {
+      const name = `店${text}店`;
+      const { spots } = await read(collection(point([138, 33.5], { name, address: name })));
+      const clean = name.replace(/[\p{Cc}\u200B\uFEFF]/gu, '').normalize();
+      expect(spots).toMatchObject([{ name: clean, address: clean.normalize('NFKC') }]);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });

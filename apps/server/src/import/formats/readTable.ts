@@ -11,6 +11,7 @@ const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 /** An .xls file, or a workbook with a password. */
 const OLD_OFFICE_SIGNATURE = Buffer.from('d0cf11e0', 'hex');
 const HEAD_CHARACTERS = 1024;
+const JSON_START = /^\s*(\{|\[\s*\{)|"type"\s*:\s*"FeatureCollection"/;
 
 function readText(bytes: Uint8Array): Table {
   const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' }).replace(
@@ -22,7 +23,7 @@ function readText(bytes: Uint8Array): Table {
   const control = text.search(UNREADABLE_CONTROL);
   if (control >= 0)
     throw new FileError(fileMessages.controlCharacter(text.slice(0, control).split('\n').length));
-  return /^\s*(\{|\[\s*\{)/.test(head) ? readGeoJson(text) : readCsv(text);
+  return JSON_START.test(head) ? readGeoJson(text) : readCsv(text);
 }
 
 /** Reads CSV, XLSX or GeoJSON. The content decides which, since files are often misnamed. */
