@@ -55,7 +55,7 @@ export class Row {
 
   /** Reads a value that the spot can do without. The editor is told of one that cannot be read. */
   optional<T>(column: Column, read: (text: string) => T | undefined): T | undefined {
-    const text = this.plain(column);
+    const text = this.text(column).normalize('NFKC');
     if (!text || text === '-') return undefined;
     const value = read(text);
     if (value === undefined) this.warnings.push(rowMessages.leftOut(this.heading(column), text));

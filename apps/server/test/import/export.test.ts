@@ -106,6 +106,11 @@ it('does not undo what was saved after it was made, unless told to', async () =>
   expect((await plan(file.replace(/"\d{4}-[^"]*"\r/, '\r'))).entries).toHaveLength(2);
 });
 
+it('finds the spot although spaces were typed around its id and category', async () => {
+  const { spots } = await read('spot_id,category,published,名称,緯度,経度\na ,event　,１,朝市 ,33.5,138');
+  expect(spots).toMatchObject([{ id: 'a', category: 'event', name: '朝市', published: true }]);
+});
+
 it('refuses a copied row that still has its id', async () => {
   const { added, skipped } = await read(await exported([spot('a'), spot('a', { name: '写し' })]));
   expect(added).toHaveLength(1);

@@ -1,5 +1,5 @@
-// Excel runs a cell that starts with one of these as a formula. A leading space or apostrophe would be lost.
-const FORMULA_OR_TRIMMED = /^[=+\-@＝＋－＠'\s]/;
+// Excel runs a cell that starts with one of these as a formula. A leading apostrophe or outer spaces would be lost.
+const FORMULA_OR_TRIMMED = /^[=+\-@＝＋－＠'\s]|\s$/;
 // It turns "0312345678" into a number, and "1-2-3" into a date.
 const NUMBER_OR_DATE =
   /^(?!\d{2,4}-\d{2,4}-\d{4}$)([\d０-９(.$¥￥][\d０-９\s.,:/()%e+\-－年月日時分]*|true|false)$/i;
@@ -19,5 +19,6 @@ export function protectText(text: string): string {
   return mark + text.replace(UNREADABLE_CONTROL, shiftedBy(PICTURE_OFFSET));
 }
 
+/** Marked text is taken exactly. Spaces around any other cell are slips of the hand. */
 export const unprotectText = (cell: string): string =>
-  cell.replace(/^'/, '').replace(CONTROL_PICTURE, shiftedBy(-PICTURE_OFFSET));
+  (cell.startsWith("'") ? cell.slice(1) : cell.trim()).replace(CONTROL_PICTURE, shiftedBy(-PICTURE_OFFSET));
