@@ -1,5 +1,6 @@
 import type { Bounds } from '@city-guide/core/geo';
 import { type Category, categorySchema, type Spot, spotSchema } from '@city-guide/core/wire';
+import * as z from 'zod';
 import { readHazards, readYesOrNo } from './cells/hazards';
 import { readPosition, splitPosition } from './cells/position';
 import { readEventTimes, readHours } from './cells/schedule';
@@ -10,7 +11,7 @@ import type { Row } from './row';
 /** What a row says about a spot. Whatever it leaves empty is undefined. */
 export type SpotValues = Pick<Spot, 'category' | 'name' | 'lat' | 'lng'> & Partial<Omit<Spot, 'updatedAt'>>;
 
-export interface RowContext {
+interface RowContext {
   category: Category;
   utcOffset: string;
   bounds?: Bounds;
@@ -18,7 +19,7 @@ export interface RowContext {
 }
 
 const WEB_PHOTO = /^https:\/\/[^/]+\/./;
-const valuesSchema = spotSchema.partial();
+const valuesSchema = z.compile(spotSchema.partial());
 
 /** Useful to a visitor, but with no field of their own. */
 const LABELLED_DETAILS: [Column, string][] = [

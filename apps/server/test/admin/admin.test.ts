@@ -145,6 +145,18 @@ describe('editing', () => {
     expect((await (await editor.call(`spots.csv?${search}`)).text()).trim().split('\r\n')).toHaveLength(3);
   });
 
+  it('keeps a list in order as its items are renamed, added and deleted', async () => {
+    const names = async () =>
+      (await list('spots?category=parking&sort=name&order=ASC')).data.map(({ name }) => name);
+    const add = (name: string) => create('spots', spot('new', { name, category: 'parking' }));
+    const [a, b] = [await add('a'), await add('b'), await add('d')];
+    expect(await names()).toEqual(['a', 'b', 'd']);
+    await editor.send('PUT', `spots/${a.id}`, { ...a, name: 'e' });
+    await editor.send('DELETE', `spots/${b.id}?revision=${b.revision}`);
+    await add('c');
+    expect(await names()).toEqual(['c', 'd', 'e']);
+  });
+
   it("shows a coupon's uses and duplicates", async () => {
     const { id } = await create('notices', { ...coupon('new'), published: true });
     for (const deviceId of ['phone-one', 'phone-one', 'phone-two'])
