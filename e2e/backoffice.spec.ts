@@ -26,6 +26,11 @@ let page: Page;
 const problems: string[] = [];
 const feed = () => clientOf(server.url).content();
 
+async function photo() {
+  const picture = sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } });
+  return { name: 'stall.png', mimeType: 'image/png', buffer: await picture.png().toBuffer() };
+}
+
 test.beforeAll(async ({ browser }) => {
   server = await spawnServer({ city: EMPTY_CITY });
   page = await (await browser.newContext(DESK)).newPage();
@@ -68,10 +73,7 @@ test("an event gets a position from the map, a photo, and times on the city's cl
   await expect(field(page, 'Latitude')).toHaveAttribute('aria-invalid', 'true');
 
   await page.getByRole('region', { name: 'Map' }).click();
-  const buffer = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
-  await page.locator('input[type=file]').setInputFiles({ name: 'stall.png', mimeType: 'image/png', buffer });
+  await page.locator('input[type=file]').setInputFiles(await photo());
   await expect(page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
   await publishSwitch(page).check();
   await expectAccessible(page);
@@ -102,6 +104,38 @@ test("saving over someone else's edit is refused, and keeps what was typed", asy
   expect((await feed()).spots).toMatchObject([{ address: 'mine' }]);
 });
 
+test('a session that ends in the middle of an edit loses nothing', async () => {
+  await openRecord(page, '朝市');
+  await field(page, 'Phone').fill('000-1');
+  const token = await page.evaluate(() => JSON.parse(localStorage.getItem('city-guide.editor')!).token);
+  await clientOf(server.url, token).send('DELETE', '/auth/session');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog', { name: 'Sign in again' })).toBeVisible();
+  await submitCredentials(page, { ...EDITOR, password: 'a wrong password' });
+  await expect(shown(page, 'the password is wrong')).toBeVisible();
+  await submitCredentials(page);
+  await expect(page.getByRole('link', { name: 'Create' })).toBeVisible();
+  expect((await feed()).spots).toMatchObject([{ phone: '000-1' }]);
+});
+
+test('an item that a colleague deleted can be saved again, without the photo that went with it', async () => {
+  await page.getByRole('link', { name: '朝市' }).click();
+  await field(page, 'Phone').fill('000-2');
+  const colleague = await signInEditor(server.url);
+  const { id } = (await feed()).spots[0]!;
+  const { revision } = (await colleague.send('GET', `spots/${id}`)).body;
+  await colleague.send('DELETE', `spots/${id}?revision=${revision}`);
+
+  await button(page, 'Save').click();
+  await button(page, 'Replace it with mine').click();
+  await expect(page.getByRole('alert').filter({ hasText: 'photos have been deleted' })).toBeVisible();
+  await button(page, 'Remove').click();
+  await button(page, 'Save').click();
+  await button(page, 'Replace it with mine').click();
+  await expect(page.getByRole('link', { name: 'Create' })).toBeVisible();
+  expect((await feed()).spots).toMatchObject([{ id, phone: '000-2', photos: [] }]);
+});
+
 test('a notice is previewed as the app formats it, and can be scheduled', async () => {
   await startNew(page, 'Notices');
   await field(page, 'Title').fill('花火');
@@ -109,6 +143,13 @@ test('a notice is previewed as the app formats it, and can be scheduled', async 
   const preview = page.getByRole('group', { name: 'Preview: Text', exact: true });
   await expect(preview.locator('strong')).toHaveText('「花火」');
   await expect(preview).toContainText('<img src=x>');
+  const chooser = page.locator('input[type=file]').first();
+  await chooser.setInputFiles([
+    { name: 'memo.png', mimeType: 'image/png', buffer: Buffer.from('x') },
+    await photo(),
+  ]);
+  await expect(shown(page, 'memo.png: This is not a picture')).toBeVisible();
+  await expect(preview.locator('img')).toHaveAttribute('src', /^\/photos\//);
   await field(page, 'Shown from').fill('2090-08-01T10:00');
   await publishSwitch(page).check();
   await save(page);
@@ -138,6 +179,8 @@ test('a guide with a stop, a trial programme and the parking programme reach the
   await field(page, 'Rule').fill('買い物で無料');
   for (const minutes of [30, 45]) {
     await field(page, 'Free minutes').fill(String(minutes));
+    await field(page, 'Free minutes').click();
+    await page.mouse.wheel(0, 100);
     await button(page, 'Save').click();
     await expect.poll(async () => (await feed()).parkingProgram?.freeMinutes).toBe(minutes);
     // Save is also disabled while it waits for the answer, which then refills the form.

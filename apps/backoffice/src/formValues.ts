@@ -53,7 +53,7 @@ function toMessage(issue: Issue): string | { message: string; args: object } {
       args: { max: issue.maximum },
     };
   if (issue.code === 'too_small') return { message: 'rules.least', args: { min: issue.minimum } };
-  return issue.code === 'invalid_value' ? 'rules.required' : 'rules.invalid';
+  return issue.code === 'invalid_value' ? 'rules.choose' : 'rules.invalid';
 }
 
 /** Each field's error, by the rules that the server applies. */

@@ -1,3 +1,4 @@
+import type { WheelEvent } from 'react';
 import { defaultDarkTheme, defaultLightTheme, type RaThemeOptions } from 'react-admin';
 
 /** The app's orange for pins, and its shades that are readable as text on each ground. */
@@ -8,6 +9,11 @@ const ERROR = { light: '#B3261E', dark: '#FFB4AB' };
 const INFO = { light: '#01579B', dark: '#81D4FA' };
 
 const fontFamily = 'system-ui, "Hiragino Sans", "Yu Gothic UI", Meiryo, "Noto Sans CJK JP", sans-serif';
+
+/** A browser turns the number in a focused field when the wheel is used to scroll past it. */
+function leaveNumberAlone({ target }: WheelEvent): void {
+  if (target instanceof HTMLInputElement && target.type === 'number') target.blur();
+}
 
 function withAccent(
   base: RaThemeOptions,
@@ -32,7 +38,7 @@ function withAccent(
     typography: { ...base.typography, fontFamily, button: { textTransform: 'none', fontWeight: 600 } },
     components: {
       ...base.components,
-      MuiTextField: outlined,
+      MuiTextField: { defaultProps: { ...outlined.defaultProps, onWheel: leaveNumberAlone } },
       MuiFormControl: outlined,
       MuiFormHelperText: { styleOverrides: { root: { marginBottom: 4 } } },
       RaSimpleFormIterator: {
@@ -48,6 +54,8 @@ function withAccent(
           },
         },
       },
+      // Above a form's footer, so that a message does not cover its buttons.
+      MuiSnackbar: { styleOverrides: { root: { marginBottom: 56 } } },
       MuiCard: { defaultProps: { variant: 'outlined' } },
       MuiAppBar: { defaultProps: { elevation: 0 } },
       RaMenuItemLink: {

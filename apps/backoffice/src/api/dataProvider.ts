@@ -1,6 +1,6 @@
 import type { EditableKind } from '@city-guide/core/admin';
 import type { DataProvider, GetListParams, Identifier } from 'react-admin';
-import { callAdmin, send } from './http';
+import { callAdmin, sendAsEditor } from './http';
 
 /** Events are spots with a menu entry of their own. */
 export const kindOf = (resource: string): EditableKind =>
@@ -37,5 +37,5 @@ export const dataProvider: DataProvider = {
 };
 
 export async function fetchSpotsCsv(resource: string, params: GetListParams): Promise<Blob> {
-  return (await send('/admin/api/spots.csv', { query: toQuery(resource, params) })).blob();
+  return (await sendAsEditor('spots.csv', { query: toQuery(resource, params) })).blob();
 }

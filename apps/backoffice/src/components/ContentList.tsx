@@ -22,6 +22,9 @@ interface Props {
   sort?: SortPayload;
 }
 
+/** For a column that gives way in a narrow window, so that the name and the status stay in view. */
+export const WIDE_ONLY = { display: { xs: 'none', md: 'table-cell' } };
+
 const STATES = [
   { id: 'true', name: 'status.published' },
   { id: 'false', name: 'status.draft' },

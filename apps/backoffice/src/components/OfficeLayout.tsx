@@ -1,7 +1,7 @@
 import { inLanguage } from '@city-guide/core/text';
 import LocalParking from '@mui/icons-material/LocalParking';
 import UploadFile from '@mui/icons-material/UploadFileOutlined';
-import { Typography } from '@mui/material';
+import { GlobalStyles, Typography } from '@mui/material';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import {
   AppBar,
@@ -15,6 +15,10 @@ import {
 } from 'react-admin';
 import { useLocation } from 'react-router-dom';
 import { useCity, useLanguage } from '../hooks/useCity';
+import { RenewalDialog } from './RenewalDialog';
+
+/** A field that takes the focus must not stay under the top bar or the footer. */
+const CLEAR_OF_BARS = { html: { scrollPaddingBlock: '80px 120px' } };
 
 function OfficeBar(): ReactElement {
   const [city, language, translate] = [useCity(), useLanguage(), useTranslate()];
@@ -57,6 +61,8 @@ export function OfficeLayout({ children }: { children: ReactNode }): ReactElemen
   return (
     <Layout appBar={OfficeBar} menu={OfficeMenu}>
       {children}
+      <RenewalDialog />
+      <GlobalStyles styles={CLEAR_OF_BARS} />
     </Layout>
   );
 }

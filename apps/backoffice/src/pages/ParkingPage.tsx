@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { NumberInput, useTranslate } from 'react-admin';
 import { Link } from 'react-router-dom';
 import { BilingualText } from '../components/inputs/text';
-import { RecordPage, Section } from '../components/RecordPage';
+import { Section } from '../components/layout';
+import { RecordPage } from '../components/RecordPage';
 
 const listOf = (category: string): string =>
   `/spots?filter=${encodeURIComponent(JSON.stringify({ category }))}`;

@@ -9,7 +9,7 @@ import {
   useTranslate,
 } from 'react-admin';
 import { choicesOf, CityTime } from '../components/fields';
-import { Section } from '../components/RecordPage';
+import { Section } from '../components/layout';
 
 const STATUSES = choicesOf('redemptions', ['accepted', 'duplicate', 'invalid']);
 

@@ -1,11 +1,12 @@
 import { TRANSPORT_MODES } from '@city-guide/core/wire';
 import type { ReactElement } from 'react';
 import { ArrayInput, DataTable, SelectField, SelectInput, SimpleFormIterator } from 'react-admin';
-import { ContentList } from '../components/ContentList';
+import { ContentList, WIDE_ONLY } from '../components/ContentList';
 import { choicesOf, CityTime, NameLink } from '../components/fields';
 import { PositionInput } from '../components/inputs/PositionInput';
 import { BilingualText, FormattedText } from '../components/inputs/text';
-import { formPages, Section } from '../components/RecordPage';
+import { Section } from '../components/layout';
+import { formPages } from '../components/RecordPage';
 
 const MODES = choicesOf('modes', TRANSPORT_MODES);
 
@@ -39,7 +40,7 @@ function GuideList(): ReactElement {
       <DataTable.Col source="category" label="fields.mode">
         <SelectField source="mode" choices={MODES} />
       </DataTable.Col>
-      <DataTable.Col source="updatedAt" label="fields.updatedAt" field={CityTime} />
+      <DataTable.Col source="updatedAt" label="fields.updatedAt" sx={WIDE_ONLY} field={CityTime} />
     </ContentList>
   );
 }

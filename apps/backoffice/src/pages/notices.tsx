@@ -9,10 +9,11 @@ import {
   SelectInput,
 } from 'react-admin';
 import { useWatch } from 'react-hook-form';
-import { ContentList } from '../components/ContentList';
+import { ContentList, WIDE_ONLY } from '../components/ContentList';
 import { choicesOf, CityTime, NameLink } from '../components/fields';
 import { BilingualText, CityTimeInput, FormattedText, SpotsInput, Text } from '../components/inputs/text';
-import { formPages, Section, SideBySide } from '../components/RecordPage';
+import { Section, SideBySide } from '../components/layout';
+import { formPages } from '../components/RecordPage';
 import { Redemptions } from './Redemptions';
 
 const TYPES = choicesOf('noticeTypes', ['news', 'coupon']);
@@ -24,6 +25,19 @@ function NoticeFields(): ReactElement {
       <Section title="sections.basics" hint="hints.english">
         <RadioButtonGroupInput source="type" label="fields.type" choices={TYPES} helperText={false} />
         <BilingualText source="title" isRequired />
+      </Section>
+      {isCoupon && (
+        <Section title="noticeTypes.coupon" hint="hints.cityTime">
+          <Text source="couponCode" helperText="hints.couponCode" isRequired />
+          <BilingualText source="couponTerms" multiline minRows={2} />
+          <SideBySide>
+            <CityTimeInput source="couponValidFrom" helperText="hints.couponWindow" />
+            <CityTimeInput source="couponValidTo" helperText="hints.couponWindow" />
+          </SideBySide>
+          <BooleanInput source="oneTimeUse" label="fields.oneTimeUse" />
+        </Section>
+      )}
+      <Section title="fields.body">
         <FormattedText source="body" />
         <FormattedText source="bodyEn" />
         <SpotsInput source="spotIds" />
@@ -34,17 +48,6 @@ function NoticeFields(): ReactElement {
           <CityTimeInput source="expireAt" helperText="hints.expireAt" />
         </SideBySide>
       </Section>
-      {isCoupon && (
-        <Section title="noticeTypes.coupon">
-          <Text source="couponCode" helperText="hints.couponCode" isRequired />
-          <BilingualText source="couponTerms" multiline minRows={2} />
-          <SideBySide>
-            <CityTimeInput source="couponValidFrom" helperText="hints.couponWindow" />
-            <CityTimeInput source="couponValidTo" helperText="hints.couponWindow" />
-          </SideBySide>
-          <BooleanInput source="oneTimeUse" label="fields.oneTimeUse" />
-        </Section>
-      )}
     </>
   );
 }
@@ -62,11 +65,21 @@ function NoticeList(): ReactElement {
       <DataTable.Col source="category" label="fields.type">
         <SelectField source="type" choices={TYPES} />
       </DataTable.Col>
-      <DataTable.Col source="startsAt" label="fields.publishAt">
+      <DataTable.Col source="startsAt" label="fields.publishAt" sx={WIDE_ONLY}>
         <CityTime source="publishAt" />
       </DataTable.Col>
-      <DataTable.Col label="redemptions.accepted" align="right" render={couponCount('accepted')} />
-      <DataTable.Col label="redemptions.duplicate" align="right" render={couponCount('duplicate')} />
+      <DataTable.Col
+        label="redemptions.accepted"
+        sx={WIDE_ONLY}
+        align="right"
+        render={couponCount('accepted')}
+      />
+      <DataTable.Col
+        label="redemptions.duplicate"
+        sx={WIDE_ONLY}
+        align="right"
+        render={couponCount('duplicate')}
+      />
     </ContentList>
   );
 }

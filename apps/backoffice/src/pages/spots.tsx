@@ -2,14 +2,15 @@ import { CATEGORIES } from '@city-guide/core/wire';
 import type { ReactElement } from 'react';
 import { BooleanInput, DataTable, NumberInput, SelectField, SelectInput, TextArrayInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
-import { ContentList } from '../components/ContentList';
+import { ContentList, WIDE_ONLY } from '../components/ContentList';
 import { ExportButton } from '../components/ExportButton';
 import { choicesOf, CityTime, NameLink } from '../components/fields';
 import { HazardsInput } from '../components/inputs/HazardsInput';
 import { PhotosInput } from '../components/inputs/PhotosInput';
 import { PositionInput } from '../components/inputs/PositionInput';
 import { BilingualText, CityTimeInput, Text } from '../components/inputs/text';
-import { formPages, Section, SideBySide } from '../components/RecordPage';
+import { Section, SideBySide } from '../components/layout';
+import { formPages } from '../components/RecordPage';
 
 export const CATEGORY_CHOICES = choicesOf('categories', CATEGORIES);
 
@@ -90,8 +91,8 @@ function SpotList(): ReactElement {
       <DataTable.Col source="category" label="fields.category">
         <SelectField source="category" choices={CATEGORY_CHOICES} />
       </DataTable.Col>
-      <DataTable.Col source="address" label="fields.address" disableSort />
-      <DataTable.Col source="updatedAt" label="fields.updatedAt" field={CityTime} />
+      <DataTable.Col source="address" label="fields.address" disableSort sx={WIDE_ONLY} />
+      <DataTable.Col source="updatedAt" label="fields.updatedAt" sx={WIDE_ONLY} field={CityTime} />
     </ContentList>
   );
 }
@@ -103,7 +104,7 @@ function EventList(): ReactElement {
       <DataTable.Col source="startsAt" label="fields.eventStart">
         <CityTime source="eventStart" />
       </DataTable.Col>
-      <DataTable.Col source="eventEnd" label="fields.eventEnd" field={CityTime} disableSort />
+      <DataTable.Col source="eventEnd" label="fields.eventEnd" sx={WIDE_ONLY} field={CityTime} disableSort />
     </ContentList>
   );
 }

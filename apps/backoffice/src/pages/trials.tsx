@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { DataTable, DateInput } from 'react-admin';
-import { ContentList } from '../components/ContentList';
+import { ContentList, WIDE_ONLY } from '../components/ContentList';
 import { NameLink } from '../components/fields';
 import { BilingualText, FormattedText, SpotsInput } from '../components/inputs/text';
-import { formPages, Section, SideBySide } from '../components/RecordPage';
+import { Section, SideBySide } from '../components/layout';
+import { formPages } from '../components/RecordPage';
 
 function TrialFields(): ReactElement {
   return (
@@ -25,7 +26,7 @@ function TrialList(): ReactElement {
     <ContentList sort={{ field: 'startsAt', order: 'DESC' }}>
       <DataTable.Col source="name" label="fields.title" field={NameLink} />
       <DataTable.Col source="startsAt" label="fields.startDate" render={(program) => program.startDate} />
-      <DataTable.Col source="endDate" label="fields.endDate" disableSort />
+      <DataTable.Col source="endDate" label="fields.endDate" disableSort sx={WIDE_ONLY} />
     </ContentList>
   );
 }

@@ -1,25 +1,14 @@
-import AddPhoto from '@mui/icons-material/AddPhotoAlternateOutlined';
 import { Alert, Box, Button, Stack } from '@mui/material';
-import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { InputHelperText, useInput, useTranslate } from 'react-admin';
 import { useFormContext } from 'react-hook-form';
-import { uploadPhoto } from '../../api/uploads';
-import { useErrorText } from '../../hooks/useErrorText';
+import { AddPhotos } from './AddPhotos';
 
 export function PhotosInput(): ReactElement {
   const { field, fieldState } = useInput({ source: 'photos' });
   const photos: string[] = field.value || [];
-  const [translate, errorText, { getValues }] = [useTranslate(), useErrorText(), useFormContext()];
-  const chooser = useRef<HTMLInputElement>(null);
-  const upload = useMutation({
-    async mutationFn(files: File[]) {
-      for (const file of files) {
-        const path = await uploadPhoto(file);
-        field.onChange([...new Set([...(getValues('photos') ?? []), path])]);
-      }
-    },
-  });
+  const [translate, { getValues }] = [useTranslate(), useFormContext()];
+  const add = (path: string): void => field.onChange([...new Set([...(getValues('photos') ?? []), path])]);
   const without = (photo: string): string[] => photos.filter((other) => other !== photo);
   return (
     <Stack sx={{ gap: 1, alignItems: 'flex-start' }}>
@@ -33,7 +22,7 @@ export function PhotosInput(): ReactElement {
               sx={{ display: 'block', width: 200, height: 150, objectFit: 'cover', borderRadius: 1 }}
             />
             <Button size="small" onClick={() => field.onChange(without(photo))}>
-              {translate('ra.action.remove')}
+              {translate('photos.remove')}
             </Button>
             {index > 0 && (
               <Button size="small" onClick={() => field.onChange([photo, ...without(photo)])}>
@@ -43,26 +32,7 @@ export function PhotosInput(): ReactElement {
           </Box>
         ))}
       </Stack>
-      <Button
-        variant="outlined"
-        startIcon={<AddPhoto />}
-        loading={upload.isPending}
-        onClick={() => chooser.current?.click()}
-      >
-        {translate('photos.add')}
-      </Button>
-      <input
-        ref={chooser}
-        hidden
-        multiple
-        type="file"
-        accept="image/jpeg,image/png,image/webp"
-        onChange={({ target }) => {
-          upload.mutate([...(target.files ?? [])]);
-          target.value = '';
-        }}
-      />
-      {upload.error && <Alert severity="error">{errorText(upload.error)}</Alert>}
+      <AddPhotos variant="outlined" onAdd={add} />
       {fieldState.error && (
         <Alert severity="error">
           <InputHelperText error={fieldState.error.message ?? 'rules.invalid'} />

@@ -1,6 +1,6 @@
 import { createMarkdown } from '@city-guide/core/markdown';
 import { toCityIso } from '@city-guide/core/time';
-import { Box, Typography } from '@mui/material';
+import { Box, Stack, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import {
   AutocompleteArrayInput,
@@ -9,9 +9,10 @@ import {
   type TextInputProps,
   useTranslate,
 } from 'react-admin';
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useCity } from '../../hooks/useCity';
-import { SideBySide } from '../RecordPage';
+import { SideBySide } from '../layout';
+import { AddPhotos } from './AddPhotos';
 
 const markdown = createMarkdown();
 
@@ -33,10 +34,16 @@ export function BilingualText({ source, isRequired, ...props }: TextInputProps):
 /** Formatted text beside a preview in the app's own dialect, which lets no HTML through. */
 export function FormattedText({ source }: { source: string }): ReactElement {
   const [text, translate] = [useWatch({ name: source }) as string | null, useTranslate()];
+  const { getValues, setValue } = useFormContext();
+  const addPhoto = (path: string): void =>
+    setValue(source, [getValues(source), `![](${path})`].filter(Boolean).join('\n\n'), { shouldDirty: true });
   const label = translate('form.preview', { field: translate(`fields.${source}`) });
   return (
     <SideBySide>
-      <Text source={source} multiline minRows={5} helperText="hints.formatting" />
+      <Stack sx={{ alignItems: 'flex-start', mb: 2 }}>
+        <Text source={source} multiline minRows={5} helperText="hints.formatting" />
+        <AddPhotos size="small" onAdd={addPhoto} />
+      </Stack>
       <Box
         role="group"
         aria-label={label}
@@ -48,7 +55,7 @@ export function FormattedText({ source }: { source: string }): ReactElement {
         <Box
           sx={{
             overflowWrap: 'anywhere',
-            '& img': { maxWidth: '100%' },
+            '& img': { maxWidth: '100%', maxHeight: 200 },
             '& a': { color: 'primary.main' },
             '& h1, & h2, & h3': { fontSize: '1.1rem' },
           }}

@@ -3,6 +3,7 @@ import UploadFile from '@mui/icons-material/UploadFileOutlined';
 import {
   Alert,
   AlertTitle,
+  Box,
   Button,
   Card,
   LinearProgress,
@@ -16,21 +17,14 @@ import { type ReactElement, useRef, useState } from 'react';
 import { type HttpError, Title, useTranslate } from 'react-admin';
 import { Link } from 'react-router-dom';
 import { type ImportRequest, sendImport } from '../../api/uploads';
-import { Section } from '../../components/RecordPage';
+import { Section } from '../../components/layout';
 import { useLanguage } from '../../hooks/useCity';
 import { useErrorText } from '../../hooks/useErrorText';
 import { CATEGORY_CHOICES } from '../spots';
-import { ImportPreview } from './ImportPreview';
+import { countsOf, ImportPreview } from './ImportPreview';
 
 function Done({ report, kept }: { report: ImportReport; kept: number }): ReactElement {
   const translate = useTranslate();
-  const { added, changed, skipped, left } = report;
-  const counts = {
-    added: added.length,
-    changed: changed.length,
-    skipped: skipped.length,
-    left: left.length - kept,
-  };
   return (
     <Alert
       severity="success"
@@ -41,7 +35,7 @@ function Done({ report, kept }: { report: ImportReport; kept: number }): ReactEl
       }
     >
       <AlertTitle>{translate('import.done')}</AlertTitle>
-      {translate('import.doneCounts', counts)}
+      {translate('import.doneCounts', countsOf(report, kept))}
     </Alert>
   );
 }
@@ -55,6 +49,11 @@ export function ImportPage(): ReactElement {
   const apply = useMutation({ mutationFn: sendImport });
   const isBusy = preview.isPending || apply.isPending;
   const error = preview.error ?? apply.error;
+  const problem = error && (
+    <Alert severity="error" sx={{ overflowWrap: 'anywhere' }}>
+      {(error as HttpError).status === 409 ? translate('import.stale') : errorText(error)}
+    </Alert>
+  );
 
   const choose = (choice: Partial<ImportRequest>): void => {
     const next = { file, category, language, ...choice };
@@ -65,64 +64,63 @@ export function ImportPage(): ReactElement {
   };
 
   return (
-    <Card sx={{ maxWidth: 960, mt: 2, mb: 4, p: 2 }}>
+    <Card sx={{ maxWidth: 960, mt: 2, mb: 4, overflow: 'visible' }}>
       <Title title="import.title" />
-      <Section title="import.choose">
-        <Typography variant="body2" color="text.secondary" sx={{ mb: 1 }}>
-          {translate('import.hint', { limit: MAX_IMPORT_MEGABYTES })}
-        </Typography>
-        <Stack direction="row" sx={{ gap: 2, alignItems: 'center', flexWrap: 'wrap' }}>
-          <TextField
-            select
-            label={translate('import.category')}
-            value={category}
-            disabled={isBusy}
-            onChange={({ target }) => choose({ category: target.value })}
-            sx={{ maxWidth: 280 }}
-          >
-            {CATEGORY_CHOICES.map(({ id, name }) => (
-              <MenuItem key={id} value={id}>
-                {translate(name)}
-              </MenuItem>
-            ))}
-          </TextField>
-          <Button
-            variant="outlined"
-            startIcon={<UploadFile />}
-            disabled={isBusy}
-            onClick={() => chooser.current?.click()}
-          >
-            {translate('import.file')}
-          </Button>
-          <Typography sx={{ overflowWrap: 'anywhere' }}>{file?.name}</Typography>
-        </Stack>
-        <input
-          ref={chooser}
-          hidden
-          type="file"
-          accept=".csv,.tsv,.txt,.xlsx,.geojson,.json"
-          onChange={({ target }) => {
-            if (target.files?.[0]) choose({ file: target.files[0] });
-            target.value = '';
-          }}
-        />
-      </Section>
-      {file && !category && <Alert severity="info">{translate('import.needsCategory')}</Alert>}
-      {apply.data && <Done report={apply.data} kept={apply.variables.apply?.keep.length ?? 0} />}
+      <Box sx={{ p: 2 }}>
+        <Section title="import.choose">
+          <Typography variant="body2" color="text.secondary" sx={{ mb: 1 }}>
+            {translate('import.hint', { limit: MAX_IMPORT_MEGABYTES })}
+          </Typography>
+          <Stack direction="row" sx={{ gap: 2, alignItems: 'center', flexWrap: 'wrap' }}>
+            <TextField
+              select
+              label={translate('import.category')}
+              value={category}
+              disabled={isBusy}
+              onChange={({ target }) => choose({ category: target.value })}
+              sx={{ maxWidth: 280 }}
+            >
+              {CATEGORY_CHOICES.map(({ id, name }) => (
+                <MenuItem key={id} value={id}>
+                  {translate(name)}
+                </MenuItem>
+              ))}
+            </TextField>
+            <Button
+              variant="outlined"
+              startIcon={<UploadFile />}
+              disabled={isBusy}
+              onClick={() => chooser.current?.click()}
+            >
+              {translate('import.file')}
+            </Button>
+            <Typography sx={{ overflowWrap: 'anywhere' }}>{file?.name}</Typography>
+          </Stack>
+          <input
+            ref={chooser}
+            hidden
+            type="file"
+            accept=".csv,.tsv,.txt,.xlsx,.geojson,.json"
+            onChange={({ target }) => {
+              if (target.files?.[0]) choose({ file: target.files[0] });
+              target.value = '';
+            }}
+          />
+        </Section>
+        {file && !category && <Alert severity="info">{translate('import.needsCategory')}</Alert>}
+        {apply.data && <Done report={apply.data} kept={apply.variables.apply?.keep.length ?? 0} />}
+        {preview.isPending && <LinearProgress aria-label={translate('ra.page.loading')} />}
+        {preview.error && problem}
+      </Box>
       {preview.data && !apply.data && (
         <ImportPreview
           report={preview.data}
           isBusy={isBusy}
+          problem={problem}
           onApply={(keep) =>
             apply.mutate({ ...preview.variables, apply: { digest: preview.data.digest, keep } })
           }
         />
-      )}
-      {isBusy && <LinearProgress aria-label={translate('ra.page.loading')} sx={{ mt: 2 }} />}
-      {error && (
-        <Alert severity="error" sx={{ mt: 2, overflowWrap: 'anywhere' }}>
-          {(error as HttpError).status === 409 ? translate('import.stale') : errorText(error)}
-        </Alert>
       )}
     </Card>
   );

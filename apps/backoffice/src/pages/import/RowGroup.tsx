@@ -75,7 +75,9 @@ export function RowGroup<Row>({
             {rows.slice((page - 1) * PAGE_ROWS, page * PAGE_ROWS).map((row, index) => (
               <TableRow key={index}>
                 {cells(row).map((cell, column) => (
-                  <TableCell key={column}>{cell}</TableCell>
+                  <TableCell key={column} sx={{ width: typeof cell === 'number' ? 0 : '50%' }}>
+                    {cell}
+                  </TableCell>
                 ))}
               </TableRow>
             ))}
