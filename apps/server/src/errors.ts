@@ -4,10 +4,14 @@ export class ApiError extends Error {
     readonly statusCode: number,
     readonly code: string,
     message: string,
+    readonly retryAfterSec?: number,
   ) {
     super(message);
   }
 }
+
+export const overloaded = (): ApiError =>
+  new ApiError(503, 'overloaded', 'The server is too busy at the moment. Try again shortly.');
 
 /** Stops a command with one line, which names the cause and the remedy. */
 export class CommandError extends Error {}

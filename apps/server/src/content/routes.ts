@@ -2,9 +2,8 @@ import type {} from '@fastify/compress';
 import { contentFeedSchema } from '@city-guide/core/wire';
 import * as z from 'zod';
 import type { Routes } from '../http/api';
+import { acceptsGzip } from '../http/compression';
 import { FeedCache } from './feedCache';
-
-const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
 export const contentRoutes: Routes = (api, { db, folder }) => {
   const feed = new FeedCache(db, folder.city);
@@ -20,7 +19,7 @@ export const contentRoutes: Routes = (api, { db, folder }) => {
     },
     async (request, reply) => {
       const body = await feed.bodySince(request.query.since);
-      const gzip = ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '');
+      const gzip = acceptsGzip(request);
       if (gzip) reply.header('content-encoding', 'gzip');
       reply.type('application/json; charset=utf-8').header('cache-control', 'no-store');
       // Bytes skip the serializer, so the schema above only documents them.

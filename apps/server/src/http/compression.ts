@@ -1,20 +1,26 @@
 import { gzipSync } from 'node:zlib';
 import compress from '@fastify/compress';
+import type { FastifyRequest } from 'fastify';
 import type { Api } from './api';
 
 /** Less than this fits in one packet anyway. */
 const THRESHOLD = 1024;
 /** Up to this size, compressing on the spot takes less time than handing the work to another thread. */
 const MOST_INLINE = 32 * 1024;
-const ACCEPTS_GZIP = /\bgzip\s*(,|$)/;
+/** zlib's usual tables take longer to clear than a short text takes to compress. */
+const QUICK = { level: 1, memLevel: 6, windowBits: 13 };
+const GZIP_NOT_REFUSED = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+
+export const acceptsGzip = ({ headers }: Pick<FastifyRequest, 'headers'>): boolean =>
+  GZIP_NOT_REFUSED.test(headers['accept-encoding'] ?? '');
 
 export async function compressAnswers(api: Api): Promise<void> {
-  api.addHook('onSend', ({ headers }, reply, payload, done) => {
+  api.addHook('onSend', (request, reply, payload, done) => {
     const isSmallText =
       typeof payload === 'string' && payload.length >= THRESHOLD && payload.length <= MOST_INLINE;
-    if (!isSmallText || !ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '')) return done();
+    if (!isSmallText || !acceptsGzip(request)) return done();
     reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
-    done(null, gzipSync(payload, { level: 1 }));
+    done(null, gzipSync(payload, QUICK));
   });
   await api.register(compress, {
     encodings: ['br', 'gzip'],

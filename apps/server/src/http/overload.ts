@@ -1,8 +1,5 @@
-import { ApiError } from '../errors';
+import { overloaded } from '../errors';
 import type { Api } from './api';
-
-export const overloaded = (): ApiError =>
-  new ApiError(503, 'overloaded', 'The server is too busy at the moment. Try again shortly.');
 
 /** Refuses a request at once when too many are being worked on, rather than keeping all of them waiting. */
 export function shedOverload(api: Api, mostAtOnce: number): void {

@@ -1,9 +1,8 @@
-import pLimit from 'p-limit';
 import * as z from 'zod';
 import { CommandError } from '../errors';
-import { overloaded } from '../http/overload';
 import type { Services } from '../services';
 import { readSettings } from '../settings';
+import { SLOW_WORK_THREADS, THREADS, waitingLine } from '../waitingLine';
 import { findRoute } from './router';
 import { type Engine, isNoRoute } from './valhalla/engine';
 import { localEngine, openActor } from './valhalla/localEngine';
@@ -14,16 +13,19 @@ const settingsSchema = z.object({
     .url({ protocol: /^https?$/, error: 'Expected an address such as http://valhalla:8002' })
     .optional(),
   ROUTE_QUEUE: z.coerce.number().int().min(1).default(500),
-  UV_THREADPOOL_SIZE: z.coerce.number().int().min(1).catch(4),
 });
 
-const REMOTE_CALLS_AT_ONCE = 64;
+/** Calls at once. A table of times costs as much as dozens of routes, so tables stand in a line of their own. */
+const AT_ONCE = {
+  local: { routes: 2 * THREADS, tables: SLOW_WORK_THREADS },
+  remote: { routes: 64, tables: 8 },
+};
 
 /** The city's router, and a check that fails while it cannot route in the city. */
 export async function openEngine(
   services: Services,
 ): Promise<{ engine: Engine; check: () => Promise<unknown> }> {
-  const { VALHALLA_URL, ROUTE_QUEUE, UV_THREADPOOL_SIZE } = readSettings(settingsSchema, services.env);
+  const { VALHALLA_URL, ROUTE_QUEUE } = readSettings(settingsSchema, services.env);
   const { city, osmFile } = services.folder;
   const engine = VALHALLA_URL ? remoteEngine(VALHALLA_URL) : localEngine(await openActor(services));
   const check = (): Promise<unknown> => findRoute(engine, { from: city.start, to: city.start, mode: 'walk' });
@@ -42,15 +44,10 @@ export async function openEngine(
     services.say('The Valhalla service does not answer. Routes are unavailable until it does.');
   });
 
-  // Files, compression and passwords share Node's threads, and must not wait behind a long line of routes.
-  const atOnce = VALHALLA_URL ? REMOTE_CALLS_AT_ONCE : 2 * UV_THREADPOOL_SIZE;
-  return { engine: queued(engine, atOnce, ROUTE_QUEUE), check };
-}
-
-function queued(engine: Engine, atOnce: number, mostWaiting: number): Engine {
-  const limit = pLimit(atOnce);
-  return (action, request) =>
-    limit.activeCount + limit.pendingCount >= atOnce + mostWaiting
-      ? Promise.reject(overloaded())
-      : limit(() => engine(action, request));
+  const atOnce = VALHALLA_URL ? AT_ONCE.remote : AT_ONCE.local;
+  const [routes, tables] = [waitingLine(atOnce.routes, ROUTE_QUEUE), waitingLine(atOnce.tables, ROUTE_QUEUE)];
+  return {
+    engine: (action, request) => (action === 'route' ? routes : tables)(() => engine(action, request)),
+    check,
+  };
 }

@@ -1,7 +1,14 @@
 import { type LatLng, toLatLng } from '@city-guide/core/geo';
 import type { Route } from '@city-guide/core/wire';
-import { type Engine, noRoute } from './valhalla/engine';
-import { locateRequest, matrixRequest, routeRequest, type Travel, type Trip } from './valhalla/requests';
+import { type Engine, isNoRoute, noRoute } from './valhalla/engine';
+import {
+  hopefulRouteRequest,
+  locateRequest,
+  matrixRequest,
+  routeRequest,
+  type Travel,
+  type Trip,
+} from './valhalla/requests';
 import { toRoute } from './valhalla/toRoute';
 
 const MOST_DETOURS = 6;
@@ -9,12 +16,20 @@ const MOST_DETOURS = 6;
 export async function findRoute(engine: Engine, trip: Trip): Promise<Route> {
   const avoid: LatLng[] = [];
   for (let detours = 0; detours <= MOST_DETOURS; detours++) {
-    const route = toRoute((await engine('route', routeRequest(trip, avoid))).trip.legs[0]);
+    const route = await routeAvoiding(engine, trip, avoid);
     const obstacles = trip.stepFree ? stepsOn(route) : [];
     if (obstacles.length === 0) return route;
     avoid.push(...obstacles);
   }
   throw noRoute();
+}
+
+async function routeAvoiding(engine: Engine, trip: Trip, avoid: LatLng[]): Promise<Route> {
+  const answer = await engine('route', hopefulRouteRequest(trip, avoid)).catch((error: unknown) => {
+    if (!isNoRoute(error)) throw error;
+    return engine('route', routeRequest(trip, avoid));
+  });
+  return toRoute(answer.trip.legs[0]);
 }
 
 /** A point on each flight of steps. Valhalla keeps a wheelchair off stairs, but would send it up an escalator. */

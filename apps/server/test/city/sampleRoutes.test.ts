@@ -1,8 +1,9 @@
-import { distanceM, type LatLng } from '@city-guide/core/geo';
+import { distanceM, type LatLng, toLatLng } from '@city-guide/core/geo';
 import { type Route, routeSchema, TRAVEL_MODES, type TravelMode } from '@city-guide/core/wire';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { crossing, type Point } from '../../../../scripts/sample-city/plane';
+import { listContent } from '../../src/content/read';
 import type { OsmWay } from '../../src/osm/readOsm';
 import { routingRoutes } from '../../src/routing/routes';
 import { startTestServer, type TestServer } from '../testServer';
@@ -24,6 +25,27 @@ const endsOf = (way: OsmWay) => [pointsOf(way)[0]!, pointsOf(way).at(-1)!] as co
 const kindsAlong = (found: Route) => streetsAlong(found).map(({ way }) => way.tags.highway);
 const goesWrongWay = (found: Route) =>
   streetsAlong(found).some(({ way, forward }) => way.tags.oneway === 'yes' && !forward);
+
+test.each(TRAVEL_MODES)(
+  'by %s, every spot and stop can be reached from the start, and left again',
+  async (mode) => {
+    const { db, folder } = server.services;
+    const spots = (await listContent(db, 'spots')).map(({ item }) => ({
+      name: item.name,
+      ...(item.entrance ?? item),
+    }));
+    const stops = (await listContent(db, 'transportGuides')).flatMap(({ item }) => item.stops);
+    expect(Math.min(spots.length, stops.length)).toBeGreaterThan(0);
+    const reach = async (place: LatLng & { name: string }) => {
+      const [there] = await Promise.all([
+        route(folder.city.start, place, mode),
+        route(place, folder.city.start, mode),
+      ]);
+      expect(distanceM(toLatLng(there.geometry.coordinates.at(-1)!), place), place.name).toBeLessThan(300);
+    };
+    for (const place of [...spots, ...stops]) await reach(place);
+  },
+);
 
 test('cars obey every one-way, and walkers need not', async () => {
   const oneWays = streets.filter(({ tags }) => tags.oneway === 'yes');

@@ -35,6 +35,8 @@ const shapes = [
   way(path, [300, 1100], [300, 1200]),
   way(path, [500, 0], [500, -30], [500, -60]),
   way({ ...path, footway: 'crossing' }, [500, -30], [600, -30]),
+  // A lane in a closed yard, which no street leads to.
+  way(street, [740, 740], [760, 740], [760, 760]),
   way({ leisure: 'park', ...named('西公園', 'West Park') }, ...rectangle([-300, 500], 0, 500, 500)),
 ];
 

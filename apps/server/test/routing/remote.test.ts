@@ -86,6 +86,18 @@ test('refuses routes at once when too many are waiting, and still answers those'
   expect(statuses.filter((status) => status === 200)).toHaveLength(66);
 });
 
+test('a crowd that asks for tables of times does not hold up a route', async () => {
+  const { api } = await start();
+  const release = holdAnswers();
+  const query = { stops: [at(0, 0), at(900, 0)].join(';'), mode: 'car' };
+  const tables = Array.from({ length: 70 }, async () => api.inject({ url: '/route/order', query }));
+  await expect.poll(() => valhalla.control.calls, PATIENTLY).toBe(8);
+  valhalla.control.gate = Promise.resolve();
+  expect((await api.inject(WALK)).statusCode).toBe(200);
+  release();
+  await Promise.all(tables);
+});
+
 test('on SIGTERM, takes no new connections but answers the request under way', async () => {
   const server = await spawnServer({ city: cityDir, apiOnly: true, env: { VALHALLA_URL: valhalla.url } });
   onTestFinished(() => server.stop('SIGKILL'));

@@ -98,6 +98,15 @@ describe('/route', () => {
     },
   );
 
+  test.each(['walk', 'car'])(
+    'by %s, a lane that leads nowhere is passed over for the street',
+    async (mode) => {
+      const [yard, street] = [at(750, 740), at(250, 300)];
+      expect(distanceM(endOf(await route(street, yard, mode)), onEarth([750, 700]))).toBeLessThan(2);
+      expect((await route(yard, street, mode)).distanceM).toBeCloseTo(900, -1);
+    },
+  );
+
   test.each(['walk', 'car'])('by %s, being there already is a route of no length', async (mode) => {
     for (const here of [at(250, 300), at(300, 300), at(250, 310)]) {
       const found = await route(here, here, mode);

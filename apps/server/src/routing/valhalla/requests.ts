@@ -13,6 +13,11 @@ export interface Trip extends Travel {
   heading?: number;
 }
 
+interface RouteRequest {
+  locations: object[];
+  [option: string]: unknown;
+}
+
 /** A pin deep in a park still gets a route to the nearest way. One further than this from any gets none. */
 const REACH_M = 1000;
 /** 80 metres a minute, the pace behind every "minutes on foot" in Japan. */
@@ -65,7 +70,7 @@ function costing({ mode, stepFree }: Travel): object {
   return { costing: 'pedestrian', costing_options: { pedestrian } };
 }
 
-export function routeRequest(trip: Trip, avoid: LatLng[] = []): object {
+export function routeRequest(trip: Trip, avoid: LatLng[] = []): RouteRequest {
   return {
     locations: [origin(trip), destination(trip.to, trip.mode)],
     ...costing(trip),
@@ -74,6 +79,15 @@ export function routeRequest(trip: Trip, avoid: LatLng[] = []): object {
     directions_type: trip.mode === 'walk' ? 'instructions' : 'maneuvers',
     language: 'en-US',
   };
+}
+
+/**
+ * The same without the search for ways that lead somewhere, which is a third of the work. It finds the same
+ * route, or none if the nearest way is a fragment.
+ */
+export function hopefulRouteRequest(trip: Trip, avoid: LatLng[]): object {
+  const request = routeRequest(trip, avoid);
+  return { ...request, locations: request.locations.map((end) => ({ ...end, minimum_reachability: 0 })) };
 }
 
 export function locateRequest(points: LatLng[], travel: Travel): object {

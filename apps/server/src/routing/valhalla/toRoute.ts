@@ -58,7 +58,7 @@ function toStep(step: ValhallaManeuver): RouteStep {
 const ROUTE_NUMBER = /^[A-Z]?\d+$/;
 
 /** Valhalla lists a way's route numbers and its names in both languages together, Japanese before English. */
-export function streetNames(all: string[]): Pick<RouteStep, 'street' | 'streetEn'> {
+function streetNames(all: string[]): Pick<RouteStep, 'street' | 'streetEn'> {
   const names = all.filter((name) => !ROUTE_NUMBER.test(name));
   const japanese = names.find(isJapanese);
   const english = names.find((name) => !isJapanese(name));
