@@ -1,7 +1,6 @@
-import { access, constants, mkdir } from 'node:fs/promises';
 import { type CityFolder, readCityFolder } from './city/cityFolder';
+import { prepareDataDir } from './city/dataFolder';
 import { type Database, openDatabase } from './db/database';
-import { CommandError, reasonOf } from './errors';
 import { seedCity } from './seed/seedCity';
 
 /** What every part of the server is handed. */
@@ -27,16 +26,4 @@ export async function openServices({ cityDir, dataDir, env, say }: ServiceOption
   const services = { folder, dataDir, db, env, say };
   await seedCity(services);
   return services;
-}
-
-export async function prepareDataDir(dir: string): Promise<void> {
-  try {
-    // It holds password hashes and people's own places.
-    await mkdir(dir, { recursive: true, mode: 0o700 });
-    await access(dir, constants.W_OK);
-  } catch (error) {
-    throw new CommandError(
-      `Cannot write to ${dir} (${reasonOf(error)}). Give --data a folder that you may write to.`,
-    );
-  }
 }

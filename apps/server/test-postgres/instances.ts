@@ -23,7 +23,7 @@ export async function newDeployment(kind: (typeof DATABASES)[number]) {
   return {
     url: env.DATABASE_URL,
     dataDir,
-    connect: () => openDatabase({ dataDir, url: env.DATABASE_URL, city }),
+    connect: (url = env.DATABASE_URL) => openDatabase({ dataDir, url, city }),
     async start(extraEnv: NodeJS.ProcessEnv = {}) {
       const server = await spawnServer({
         city: EMPTY_CITY,

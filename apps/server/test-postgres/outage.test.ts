@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { isDatabaseAway } from '../src/db/away';
+import { readMeta, writeMeta } from '../src/db/meta';
 import { signUp } from '../test/data/client';
 import { group, use } from '../test/data/records';
 import { type Deployment, newDeployment } from './instances';
@@ -11,10 +13,12 @@ async function startRelay(databaseUrl: string) {
   const url = new URL(databaseUrl);
   const target = { host: url.hostname, port: Number(url.port || 5432) };
   const sockets = new Set<Socket>();
+  let stalled = false;
   const relay = createServer((near) => {
     const far = connect(target);
     for (const socket of [near, far]) sockets.add(socket.on('error', () => socket.destroy()));
     near.pipe(far).pipe(near);
+    if (stalled) near.pause();
   });
   const open = (port: number) => once(relay.listen(port, '127.0.0.1'), 'listening');
   await open(0);
@@ -23,6 +27,11 @@ async function startRelay(databaseUrl: string) {
   return {
     url: url.href,
     reopen: () => open(port),
+    /** As a network that carries nothing for a while, and then delivers it all. */
+    stall(isStalled: boolean) {
+      stalled = isStalled;
+      for (const socket of sockets) socket[stalled ? 'pause' : 'resume']();
+    },
     async cut() {
       const closed = new Promise((resolve) => relay.close(resolve));
       for (const socket of sockets) socket.destroy();
@@ -77,4 +86,27 @@ test('a write whose connection PostgreSQL ends gets 503, and works when sent aga
   });
   await db.destroy();
   expect(await me.push(records)).toMatchObject([{ status: 'accepted' }]);
+});
+
+test('a write that follows a stall of the network is really committed', async () => {
+  const [db, witness] = [
+    await deployment.connect(`${relay.url}&query_timeout=2000`),
+    await deployment.connect(),
+  ];
+  onTestFinished(async () => void (await Promise.all([db.destroy(), witness.destroy()])));
+  relay.stall(true);
+  // Its "begin" arrives after it has been given up.
+  await expect(db.transaction().execute(async () => {})).rejects.toSatisfy(isDatabaseAway);
+  relay.stall(false);
+  await writeMeta(db, 'after', 'kept');
+  expect(await readMeta(witness, 'after')).toBe('kept');
+
+  const cutShort = db.transaction().execute(async (trx) => {
+    await writeMeta(trx, 'after', 'half done');
+    relay.stall(true);
+    await readMeta(trx, 'after');
+  });
+  await expect(cutShort).rejects.toSatisfy(isDatabaseAway);
+  relay.stall(false);
+  expect(await readMeta(db, 'after')).toBe('kept');
 });

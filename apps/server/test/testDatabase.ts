@@ -5,7 +5,7 @@ const schemaOf = (dataDir: string) =>
   `test_${createHash('sha256').update(dataDir).digest('hex').slice(0, 16)}`;
 
 /** Runs a statement on the PostgreSQL database that `TEST_DATABASE_URL` names. */
-export async function onTestPostgres(statement: string): Promise<void> {
+async function onTestPostgres(statement: string): Promise<void> {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());

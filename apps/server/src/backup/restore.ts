@@ -1,8 +1,8 @@
 import { statSync } from 'node:fs';
-import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { City } from '@city-guide/core/wire';
 import { sql } from 'kysely';
+import { prepareDataDir } from '../city/dataFolder';
 import { readPosition } from '../content/read';
 import { newEpoch } from '../db/cursor';
 import { connectSqlite, type Database, type DatabaseOptions, openDatabase, sqlitePath } from '../db/database';
@@ -77,7 +77,7 @@ function replaceWith(backup: Database, db: Database): Promise<void> {
 export async function restore(options: DatabaseOptions, file: string): Promise<string | undefined> {
   if (!statSync(file, { throwIfNoEntry: false })?.isFile())
     throw new CommandError(`There is no file ${file}. Give one that the backup command wrote.`);
-  await mkdir(options.dataDir, { recursive: true });
+  await prepareDataDir(options.dataDir);
   return withScratchDir(options.dataDir, async (dir) => {
     const backup = await openBackup(file, sqlitePath(dir), options.city);
     let db: Database | undefined;

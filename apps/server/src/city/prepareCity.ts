@@ -1,9 +1,10 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { CommandError } from '../errors';
-import { prepareDataDir, type ServiceOptions } from '../services';
+import type { ServiceOptions } from '../services';
 import { builtOnce } from './builtOnce';
 import { readCityFolder } from './cityFolder';
+import { prepareDataDir } from './dataFolder';
 
 /**
  * Does a first start's work in a process of its own. Reading an extract takes more memory than serving the

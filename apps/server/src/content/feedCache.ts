@@ -1,11 +1,13 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import type { City } from '@city-guide/core/wire';
+import { isDatabaseAway } from '../db/away';
 import { counterOf, type Position, toCursor } from '../db/cursor';
 import type { Database } from '../db/schema';
 import { readFeed } from './feed';
 import { FeedBody } from './feedBody';
 import { releaseDueNotices } from './store';
 
+const RELEASE_WAIT_MS = 3000;
 const MOST_DELTAS = 64;
 const MOST_DELTA_BYTES = 32 * 1024 * 1024;
 
@@ -13,7 +15,7 @@ const MOST_DELTA_BYTES = 32 * 1024 * 1024;
 export class FeedCache {
   readonly #positionQuery;
   #nextPosition?: Promise<Position>;
-  #releasing?: Promise<void>;
+  #releasing?: Promise<boolean>;
   #cursor = '';
   #bodies = new Map<number | undefined, Promise<FeedBody>>();
   #deltaBytes = 0;
@@ -54,10 +56,24 @@ export class FeedCache {
   async #readPosition(): Promise<Position> {
     const position = (await this.db.executeQuery(this.#positionQuery)).rows[0]!;
     if (position.dueAt === null || position.dueAt > Date.now()) return position;
-    await (this.#releasing ??= releaseDueNotices(this.db, Date.now()).finally(() => {
+    // While an import or a full disk holds up writes, the feed goes out without the notice that has fallen due.
+    const released = await Promise.race([
+      (this.#releasing ??= this.#release()),
+      sleep(RELEASE_WAIT_MS, false, { ref: false }),
+    ]);
+    return released ? this.#readPosition() : position;
+  }
+
+  async #release(): Promise<boolean> {
+    try {
+      await releaseDueNotices(this.db, Date.now());
+      return true;
+    } catch (error) {
+      if (!isDatabaseAway(error)) throw error;
+      return false;
+    } finally {
       this.#releasing = undefined;
-    }));
-    return this.#readPosition();
+    }
   }
 
   async #build(position: Position, since: number | undefined): Promise<FeedBody> {

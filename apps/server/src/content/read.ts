@@ -1,5 +1,5 @@
 import type { ContentItem, ContentKind, ParkingProgram } from '@city-guide/core/wire';
-import { type Position, toCursor } from '../db/cursor';
+import type { Position } from '../db/cursor';
 import type { Database, Tables } from '../db/schema';
 import { inPages } from '../db/transactions';
 import { PARKING_PROGRAM_ID } from './store';
@@ -89,9 +89,4 @@ export function findParkingProgram(db: Database): Promise<StoredContent<ParkingP
 
 export function readPosition(db: Database): Promise<Position> {
   return db.selectFrom('feed').select(['epoch', 'counter']).executeTakeFirstOrThrow();
-}
-
-/** Changes whenever any content does, whichever process wrote it: a key for caches. */
-export async function contentVersion(db: Database): Promise<string> {
-  return toCursor(await readPosition(db));
 }

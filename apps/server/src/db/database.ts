@@ -7,6 +7,7 @@ import { migrate } from './migrate';
 import { postgresDialect } from './postgres';
 import type { Database, Tables } from './schema';
 import { sqliteDialect } from './sqlite';
+import { isSqliteBusy } from './sqliteHandle';
 
 export type { Database } from './schema';
 
@@ -31,13 +32,14 @@ function connectPostgres(url: string): Database {
 
 async function claimForCity(db: Database, city: City): Promise<void> {
   const name = city.name.en ?? city.name.ja;
-  await claimMeta(db, 'city', city.id);
+  // Written only when they differ, so that a later start does not wait for another process's long write.
+  if ((await readMeta(db, 'city')) === undefined) await claimMeta(db, 'city', city.id);
   if ((await readMeta(db, 'city')) !== city.id) {
     throw new CommandError(
       `This database belongs to ${await readMeta(db, 'city_name')}, not to ${name}. Give each city its own --data folder or DATABASE_URL.`,
     );
   }
-  await writeMeta(db, 'city_name', name);
+  if ((await readMeta(db, 'city_name')) !== name) await writeMeta(db, 'city_name', name);
 }
 
 /** Opens a city's database, and creates or migrates it as needed. */
@@ -52,6 +54,10 @@ export async function openDatabase({ dataDir, url, city }: DatabaseOptions): Pro
     if (error instanceof CommandError) throw error;
     // A host name with several addresses fails with a code and no message.
     const reason = reasonOf(error) || (error as NodeJS.ErrnoException).code;
+    if (isSqliteBusy(error))
+      throw new CommandError(
+        `Another process is writing to ${sqlitePath(dataDir)}. Try again once it has finished.`,
+      );
     throw new CommandError(
       url
         ? `Cannot open the PostgreSQL database (${reason}). Check DATABASE_URL, and that the database is running.`

@@ -1,11 +1,12 @@
 import { CommandError } from '../errors';
 import { readMeta, writeMeta } from './meta';
 import { createFirstTables } from './migrations/1-first';
+import { indexForEditors } from './migrations/2-editorIndexes';
 import type { Database } from './schema';
-import { inTransaction, lock } from './transactions';
+import { inTurn } from './transactions';
 
 /** Only ever append: a database's format version is how many of these it has had. */
-const MIGRATIONS = [createFirstTables];
+const MIGRATIONS = [createFirstTables, indexForEditors];
 export const FORMAT_VERSION = MIGRATIONS.length;
 
 export function refuseNewerFormat(version: number, what: string): void {
@@ -20,8 +21,9 @@ export function refuseNewerFormat(version: number, what: string): void {
  * takes neither on SQLite, so that two processes starting together could both migrate.
  */
 export async function migrate(db: Database): Promise<void> {
-  await inTransaction(db, async (trx) => {
-    await lock(trx, 'migrate');
+  // A start with nothing to do takes no lock, and so need not wait for an import. A new database has no table to read.
+  if (Number(await readMeta(db, 'format').catch(() => undefined)) === FORMAT_VERSION) return;
+  await inTurn(db, 'migrate', async (trx) => {
     await trx.schema
       .createTable('meta')
       .ifNotExists()

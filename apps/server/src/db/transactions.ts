@@ -1,10 +1,12 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { PostgresAdapter, sql } from 'kysely';
 import type { Database } from './schema';
+import { isSqliteBusy } from './sqliteHandle';
 
 /** Keeps a statement far below either database's limit on parameters. */
 const BATCH_ROWS = 250;
 const PAGE_ROWS = 1000;
+const TURN_RETRY_MS = 100;
 
 export const isPostgres = (db: Database): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
 
@@ -21,6 +23,32 @@ export function inSnapshot<T>(db: Database, work: (trx: Database) => Promise<T>)
 /** Holds a named lock across instances until the transaction ends. SQLite only ever has one writer. */
 export async function lock(trx: Database, name: string): Promise<void> {
   if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
+}
+
+async function tryLock(trx: Database, name: string): Promise<boolean> {
+  if (!isPostgres(trx)) return true;
+  const query = sql<{
+    held: boolean;
+  }>`select pg_try_advisory_xact_lock(hashtextextended(${name}, 0)) as held`;
+  return (await query.execute(trx)).rows[0]!.held;
+}
+
+/** Runs a start's work in a transaction under a named lock, however long another process holds it first. */
+export async function inTurn(
+  db: Database,
+  name: string,
+  work: (trx: Database) => Promise<void>,
+): Promise<void> {
+  const attempt = async (trx: Database): Promise<boolean> => {
+    if (!(await tryLock(trx, name))) return false;
+    await work(trx);
+    return true;
+  };
+  const ifBusy = (error: unknown): false => {
+    if (!isSqliteBusy(error)) throw error;
+    return false;
+  };
+  while (!(await db.transaction().execute(attempt).catch(ifBusy))) await sleep(TURN_RETRY_MS);
 }
 
 /** Works through a long list a statement's worth at a time, and lets other requests in between. */

@@ -1,6 +1,6 @@
 import { saveContent } from '../content/store';
 import { claimMeta, readMeta } from '../db/meta';
-import { inTransaction } from '../db/transactions';
+import { inTurn } from '../db/transactions';
 import { importFile } from '../import/importFile';
 import { readOsm } from '../osm/readOsm';
 import { spotsFromOsm } from '../osm/spotsFromOsm';
@@ -17,7 +17,7 @@ export async function seedCity({ db, folder, say }: Pick<Services, 'db' | 'folde
   if (await readMeta(db, SEEDED)) return;
   const { city, contentFile, osmFile, seed } = folder;
   const osmSpots = folder.spotsFromOsm ? spotsFromOsm(await readOsm(osmFile), city) : [];
-  await inTransaction(db, async (trx) => {
+  await inTurn(db, 'seed', async (trx) => {
     if (!(await claimMeta(trx, SEEDED, new Date().toISOString()))) return;
     say('Filling the new database…');
     // The extract goes first, so that the content file can rewrite one of its spots by id.

@@ -82,6 +82,17 @@ test('a notice arrives in a delta when it falls due, stays after it ends, and le
   expect(await server.guest.content(due.cursor)).toMatchObject({ notices: [], removed: { notices: ['n'] } });
 });
 
+test('the feed is served while a long write holds up a notice that has fallen due', async () => {
+  await saveContent(server.db, { notices: [{ item: coupon('n', { publishAt: fromNow(HOUR) }) }] });
+  pass(HOUR);
+  const during = await server.db.transaction().execute(async (trx) => {
+    await saveContent(trx, {});
+    return server.guest.content();
+  });
+  expect(during.notices).toEqual([]);
+  expect(idsOf((await server.guest.content(during.cursor)).notices)).toEqual(['n']);
+});
+
 test('a sync with no changes is under 1 kB with its headers, however long the parking rule', async () => {
   const parkingProgram = {
     freeMinutes: 30,

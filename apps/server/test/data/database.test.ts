@@ -80,3 +80,14 @@ test('SQLite writes through a WAL and syncs each commit in full', async () => {
   expect(rows).toEqual([{ journal_mode: 'wal', synchronous: 2 }]);
   await db.destroy();
 });
+
+test('a start does not wait for another process that is writing', async () => {
+  const db = await openDatabase(options);
+  await db.transaction().execute(async (trx) => {
+    await writeMeta(trx, 'city_name', 'Empty Town');
+    const other = await openDatabase(options);
+    expect(await readMeta(other, 'city')).toBe(options.city.id);
+    await other.destroy();
+  });
+  await db.destroy();
+});
