@@ -2,10 +2,12 @@ import { join } from 'node:path';
 import { buildApp } from './app';
 import { prepareCity } from './city/prepareCity';
 import { type CityOptions, toServiceOptions } from './commands/cityOptions';
-import { type Address, drain, listen, requireFree } from './http/listen';
+import { type Address, drain, DRAIN_MS, listen, requireFree } from './http/listen';
 import { servePages } from './http/pages';
 import { PACKAGE_ROOT } from './paths';
 import { openServices } from './services';
+
+const CLOSING_MS = 500;
 
 export interface ServeOptions extends CityOptions, Address {
   apiOnly?: boolean;
@@ -27,6 +29,8 @@ export async function serve({ host, port, apiOnly, ...cityOptions }: ServeOption
   console.log(apiOnly ? `API: ${url}` : `App preview: ${url}\nBack office: ${url}/admin`);
 
   await stop;
+  // A database or mail server that has stopped answering must not hold up the exit.
+  setTimeout(() => process.exit(), DRAIN_MS + CLOSING_MS).unref();
   await drain(api);
   await services.db.destroy();
 }

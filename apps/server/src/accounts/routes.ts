@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@city-guide/core/time';
 import {
   authOptionsSchema,
   oidcSignInSchema,
@@ -11,7 +12,7 @@ import {
 import * as z from 'zod';
 import { ApiError } from '../errors';
 import type { Routes } from '../http/api';
-import { countAttempt, forgetAttempts } from './attempts';
+import { countAttempt, countSignIn, forgetSignIns } from './attempts';
 import { bearerToken, requireUser, security } from './guards';
 import { createMailer } from './mailer';
 import { createProvider } from './oidc';
@@ -23,8 +24,6 @@ import { createAccount, findByEmail, findOrCreateProviderAccount } from './users
 
 /** For one network address, which a carrier may share among a whole crowd. Each e-mail address has its own limit. */
 const config = { rateLimit: { max: 300, timeWindow: '1 minute' } };
-
-const SWEEP_EVERY_MS = 60 * 60 * 1000;
 
 const notOffered = (what: string): ApiError =>
   new ApiError(404, 'not_offered', `This server does not offer ${what}.`);
@@ -41,14 +40,14 @@ const passwordRoutes: Routes = (api, services) => {
   api.post(
     '/auth/session',
     { config, schema: { summary: 'Sign in', body: signInSchema, response: { 200: sessionSchema } } },
-    async ({ body: { email, password } }) => {
-      await countAttempt(services, 'signIn', email);
+    async ({ body: { email, password }, ip }) => {
+      await countSignIn(services, email, ip);
       const account = await findByEmail(db, email);
       const matches = await verifyPassword(account?.password_hash, password);
       const session = matches && account && (await startPasswordSession(db, account));
       if (!session)
         throw new ApiError(401, 'wrong_credentials', 'The e-mail address or the password is wrong.');
-      await forgetAttempts(services, 'signIn', email);
+      await forgetSignIns(services, email, ip);
       return session;
     },
   );
@@ -131,11 +130,11 @@ const optionalRoutes: Routes = (api, services) => {
         response: { 200: sessionSchema },
       },
     },
-    async ({ body }) => {
+    async ({ body, ip }) => {
       if (!mailer) throw notOffered('password reset');
       await countAttempt(services, 'resetCode', body.email);
       const user = await resetPassword(db, body);
-      await forgetAttempts(services, 'signIn', body.email);
+      await forgetSignIns(services, body.email, ip);
       return startSession(db, user);
     },
   );
@@ -146,7 +145,7 @@ export const accountRoutes: Routes = async (api, services) => {
   await optionalRoutes(api, services);
   const sweeper = setInterval(
     () => sweepExpired(services.db).catch(() => api.log.warn('Expired sessions could not be removed')),
-    SWEEP_EVERY_MS,
+    HOUR_MS,
   ).unref();
   api.addHook('onClose', async () => clearInterval(sweeper));
 };

@@ -1,9 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { DAY_MS } from '@city-guide/core/time';
 import type { Role, Session, User } from '@city-guide/core/wire';
 import type { Database, Tables } from '../db/schema';
 import { toUser } from './users';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 /** How long an unused session lasts. Use renews it once half of that has passed. */
 export const SESSION_MS: Record<Role, number> = { user: 90 * DAY_MS, editor: 14 * DAY_MS };
 

@@ -1,8 +1,9 @@
+import { DAY_MS } from '@city-guide/core/time';
 import type { Notice } from '@city-guide/core/wire';
 import { type Tables, toFlag } from '../db/schema';
 
 /** An ended notice stays in the feed this long, so that an old notification can still say that it has ended. */
-export const ENDED_NOTICE_KEPT_MS = 180 * 24 * 60 * 60 * 1000;
+export const ENDED_NOTICE_KEPT_MS = 180 * DAY_MS;
 
 export type Schedule = Pick<Tables['content'], 'live' | 'due_at'>;
 

@@ -21,7 +21,11 @@ function closedOnFailure(client: pg.PoolClient): PostgresPoolClient {
       throw error;
     });
   };
-  return { query, release: (broken?: boolean) => client.release(broken || !!failure) } as PostgresPoolClient;
+  return {
+    // Its other form is for cursors, which this dialect is not given.
+    query: query as unknown as PostgresPoolClient['query'],
+    release: (broken?: boolean) => client.release(broken || !!failure),
+  };
 }
 
 export function postgresDialect(url: string): Dialect {

@@ -1,19 +1,14 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
 import fastify, { LogController } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Services } from '../services';
 import { readSettings } from '../settings';
 import type { Api } from './api';
 import { compressAnswers } from './compression';
-import { sendError, sendNotFound } from './errorHandler';
-import { loggerOptions, logRequest } from './logging';
+import { createErrorHandler, sendNotFound } from './errorHandler';
+import { loggerOptions, logRequest, warnOfUntrustedProxy } from './logging';
+import { describeApi } from './openApi';
 import { shedOverload } from './overload';
 import { httpSettingsSchema } from './settings';
 
@@ -26,6 +21,7 @@ const MOST_HEADER_BYTES = 64 * 1024;
 /** A server with all that every endpoint shares: checks, errors, headers, limits and logs. */
 export async function createApi({ env, say }: Pick<Services, 'env' | 'say'>): Promise<Api> {
   const settings = readSettings(httpSettingsSchema, env);
+  const sendError = createErrorHandler();
   const api = fastify({
     http: { maxHeaderSize: MOST_HEADER_BYTES },
     pluginTimeout: 0,
@@ -42,6 +38,7 @@ export async function createApi({ env, say }: Pick<Services, 'env' | 'say'>): Pr
   api.setErrorHandler(sendError);
   api.setNotFoundHandler(sendNotFound);
   if (settings.LOG_LEVEL === 'info') api.addHook('onResponse', logRequest);
+  if (!settings.TRUST_PROXY) warnOfUntrustedProxy(api);
 
   await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 7200 });
   // The longer security headers are for pages. On the API they would outweigh most answers.
@@ -53,14 +50,6 @@ export async function createApi({ env, say }: Pick<Services, 'env' | 'say'>): Pr
     await api.register(rateLimit, { max: settings.RATE_LIMIT, timeWindow: '1 minute' });
   shedOverload(api, settings.MAX_REQUESTS);
   await compressAnswers(api);
-
-  await api.register(swagger, {
-    openapi: {
-      info: { title: 'City Guide API', version: '1' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
-  api.get('/openapi.json', { schema: { hide: true } }, () => api.swagger());
+  await describeApi(api);
   return api;
 }

@@ -2,6 +2,7 @@ import type { ErrorBody } from '@city-guide/core/wire';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseAway } from '../db/away';
 import { ApiError } from '../errors';
+import { createRefusalLog } from './logging';
 
 const CODES: Record<number, string> = {
   404: 'not_found',
@@ -27,18 +28,17 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError(500, 'internal', 'Something went wrong on the server. Try again.');
 }
 
-export function sendError(
-  error: FastifyError | ApiError,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): void {
-  const { statusCode, code, message } = toApiError(error);
-  if (statusCode === 500) request.log.error({ req: request, err: error }, 'Request failed');
-  if (statusCode === 503) {
-    request.log.warn({ req: request, code }, 'Request refused');
-    reply.header('retry-after', RETRY_AFTER_SEC);
-  }
-  reply.code(statusCode).type('application/json').send(body(code, message));
+type ErrorHandler = (error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply) => void;
+
+export function createErrorHandler(): ErrorHandler {
+  const logRefusal = createRefusalLog();
+  return (error, request, reply) => {
+    const { statusCode, code, message, retryAfterSec } = toApiError(error);
+    if (statusCode === 500) request.log.error({ req: request, err: error }, 'Request failed');
+    if (statusCode === 503) logRefusal(request, code, error instanceof ApiError ? undefined : error.code);
+    if (statusCode === 503 || retryAfterSec) reply.header('retry-after', retryAfterSec ?? RETRY_AFTER_SEC);
+    reply.code(statusCode).type('application/json').send(body(code, message));
+  };
 }
 
 export function sendNotFound(_request: FastifyRequest, reply: FastifyReply): void {

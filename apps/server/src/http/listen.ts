@@ -9,7 +9,7 @@ export interface Address {
 }
 
 /** Longer than the router may take, and shorter than the time that service managers allow before they kill. */
-const DRAIN_MS = 9000;
+export const DRAIN_MS = 9000;
 
 function cannotListen({ host, port }: Address, error: unknown): CommandError {
   const reason = reasonOf(error);

@@ -1,7 +1,8 @@
 import { sessionSchema } from '@city-guide/core/wire';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
-import { ATTEMPT_LIMITS } from '../../src/accounts/attempts';
+import { ATTEMPT_LIMITS, countSignIn, UNDER_ATTACK } from '../../src/accounts/attempts';
 import { requireEditor } from '../../src/accounts/guards';
+import { networkOf } from '../../src/accounts/network';
 import { SESSION_MS, startPasswordSession, startSession } from '../../src/accounts/sessions';
 import { sweepExpired } from '../../src/accounts/sweep';
 import { createAccount, findByEmail } from '../../src/accounts/users';
@@ -102,7 +103,7 @@ test('deleting an account removes its data, and nobody else’s', async () => {
 
 test('guesses at one address are limited for a while, and others behind the same network address still sign in', async () => {
   const [target, neighbour] = [await signUp(server.url), await signUp(server.url)];
-  const { max, windowMs } = ATTEMPT_LIMITS.signIn;
+  const { max, windowMs } = ATTEMPT_LIMITS.signInFromNetwork;
   for (const email of [target.email, newEmail()]) {
     const guesses = await Promise.all(times(max + 3, (index) => signIn(email, `guess ${index}`)));
     expect(guesses.filter((guess) => guess.status === 429)).toHaveLength(3);
@@ -110,6 +111,50 @@ test('guesses at one address are limited for a while, and others behind the same
   expect([(await signIn(target.email)).status, (await signIn(neighbour.email)).status]).toEqual([429, 200]);
   vi.setSystemTime(Date.now() + windowMs);
   expect((await signIn(target.email)).status).toBe(200);
+});
+
+const signInFrom = (remoteAddress: string, email: string, password = PASSWORD) =>
+  server.api.inject({ method: 'POST', url: '/auth/session', remoteAddress, payload: { email, password } });
+
+test("a stranger's guesses do not lock the owner out, nor does the owner's sign-in let the stranger go on", async () => {
+  const { email } = await signUp(server.url);
+  for (let guess = 0; guess <= UNDER_ATTACK.after; guess++)
+    await signInFrom(`2001:db8:1:${guess}::1`, email, 'guess');
+  const owner = [];
+  for (const password of ['typo', 'typo', 'typo', PASSWORD])
+    owner.push((await signInFrom('203.0.113.1', email, password)).statusCode);
+  expect(owner).toEqual([401, 401, 401, 200]);
+  const stranger = await signInFrom('2001:db8:1:ffff::2', email);
+  expect(stranger.statusCode).toBe(429);
+  expect(Number(stranger.headers['retry-after'])).toBeGreaterThan(60);
+});
+
+test('guesses from many networks get few tries each, and only so many in all', async () => {
+  const email = newEmail();
+  const isLetIn = (ip: string) =>
+    countSignIn({ db: server.db, env: {} }, email, ip).then(
+      () => true,
+      () => false,
+    );
+  const tries: number[] = [];
+  while (tries.at(-1) !== 0) {
+    let count = 0;
+    while (await isLetIn(`198.51.100.${tries.length}`)) count++;
+    tries.push(count);
+  }
+  expect(tries.slice(0, 5)).toEqual([10, 10, 10, 2, 2]);
+  expect(tries.reduce((sum, count) => sum + count)).toBe(ATTEMPT_LIMITS.signIn.max);
+});
+
+test.each([
+  ['203.0.113.1', '203.0.113.1'],
+  ['::ffff:203.0.113.1', '203.0.113.1'],
+  ['2001:0DB8:0001:2:3:4:5:6', '2001:db8:1'],
+  ['2001:db8::1', '2001:db8:0'],
+  ['::1:2:3:4:5:6', '0:0:1'],
+  ['fe80::1%eth0', 'fe80:0:0'],
+])('%s is on the network %s', (ip, network) => {
+  expect(networkOf(ip)).toBe(network);
 });
 
 test('only an account that was made an editor is one', async () => {

@@ -80,6 +80,31 @@ test('logs hold no positions, tokens, passwords or ids', async () => {
   expect(lines.some(({ err }) => err?.code === 'FST_ERR_REP_ALREADY_SENT')).toBe(true);
 });
 
+test('an outage is logged with its cause, in a line now and then', async () => {
+  const { status, log } = await start();
+  vi.setSystemTime(Date.now());
+  onTestFinished(() => void vi.useRealTimers());
+  for (let request = 0; request < 20; request++) await status('/away');
+  vi.setSystemTime(Date.now() + 60_000);
+  await status('/away');
+  const refusal = { code: 'database_unavailable', cause: 'ECONNREFUSED' };
+  expect(log.filter((line) => line.startsWith('{')).map((line) => JSON.parse(line))).toMatchObject([
+    { ...refusal, count: 1 },
+    { ...refusal, count: 20 },
+  ]);
+});
+
+test.each([
+  ['', 1],
+  ['loopback', 0],
+])('with TRUST_PROXY=%j, forwarded requests give %i warning', async (TRUST_PROXY, warnings) => {
+  const { api, log } = await start({ TRUST_PROXY });
+  const url = await api.listen({ port: 0, host: '127.0.0.1' });
+  for (const client of ['203.0.113.1', '203.0.113.2'])
+    await (await fetch(`${url}/plain`, { headers: { 'x-forwarded-for': client } })).text();
+  expect(log.filter((line) => line.includes('TRUST_PROXY'))).toHaveLength(warnings);
+});
+
 test('limits each address, whatever it claims to forward for', async () => {
   const { api, status } = await start({ RATE_LIMIT: '2' });
   expect([await status('/plain'), await status('/plain')]).toEqual([200, 200]);
