@@ -1,5 +1,6 @@
 import { type Content, sheltersOnly, withSheltersOf } from '@city-guide/core/content';
 import * as z from 'zod';
+import { APP_VERSION } from '@/constants/config';
 import { bundledContent } from '@/utils/bundledContent';
 import { type FileArea, readFile, writeFile } from '@/utils/files';
 import { reportError } from '@/utils/reportError';
@@ -12,9 +13,11 @@ const COPY_FORMAT = 1;
 const SHELTERS_FILE = 'shelters.json';
 const cityFile = (cityId: string): string => `${encodeURIComponent(cityId)}.json`;
 
-export interface DatedContent {
+interface DatedContent {
   content: Content;
   syncedAt: number;
+  /** The version of the app that checked it. It left out whatever it did not know, which a later one may need. */
+  readBy?: string;
 }
 
 /** Kept apart from the copies, so that a sync with no changes rewrites no large file. */
@@ -36,6 +39,7 @@ async function readCopy(area: FileArea, name: string): Promise<DatedContent | nu
     if (stored?.format !== COPY_FORMAT) return null;
     return {
       content: stored.content,
+      readBy: stored.readBy,
       syncedAt: stored.writtenAt === cursor ? Math.max(syncedAt, stored.syncedAt) : stored.syncedAt,
     };
   } catch (error) {
@@ -61,7 +65,13 @@ export async function readBestCopy(): Promise<DatedContent | null> {
 /** The shelters go first and to their own file, which outlasts a full or cleared cache. Says whether both were written. */
 export async function writeCopies({ content, syncedAt }: DatedContent): Promise<boolean> {
   const write = async (area: FileArea, name: string, part: Content): Promise<boolean> => {
-    const copy: StoredCopy = { format: COPY_FORMAT, writtenAt: content.cursor, content: part, syncedAt };
+    const copy: StoredCopy = {
+      format: COPY_FORMAT,
+      writtenAt: content.cursor,
+      content: part,
+      syncedAt,
+      readBy: APP_VERSION,
+    };
     try {
       await writeFile(area, name, JSON.stringify(copy));
       return true;

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@city-guide/core/time';
 import { create } from 'zustand';
 import { RequestError } from '@/api/client';
 import { fetchContent } from '@/api/content';
+import { APP_VERSION } from '@/constants/config';
 import { clearCachedFiles } from '@/utils/files';
 import { reportError } from '@/utils/reportError';
 import { noteServerTime } from './clockStore';
@@ -16,6 +17,8 @@ interface ContentState {
   /** Null until there is a copy. With no `cursor`, it holds only the shelters. */
   content: Content | null;
   syncedAt: number | null;
+  /** The version of the app that fetched the copy. Another one fetches it whole again. */
+  readBy?: string;
   /** Whether the device lacks the latest changes, as after a failed write. The next sync writes again. */
   unsaved: boolean;
   /** How the latest sync went. */
@@ -34,7 +37,7 @@ export const useContent = create<ContentState>(() => ({
 }));
 
 /** Shows the copy on the device. It never waits on the network. */
-export function restoreContent(): Promise<void> {
+function restoreContent(): Promise<void> {
   const restoring =
     useContent.getState().restoring ?? readBestCopy().then((copy) => useContent.setState({ ...copy }));
   useContent.setState({ restoring });
@@ -45,15 +48,15 @@ async function fetchChanges(): Promise<void> {
   await restoreContent();
   const slow = setTimeout(() => useContent.setState({ server: 'slow' }), SLOW_MS);
   try {
-    const held = useContent.getState().content;
-    const base = held?.cursor ? held : null;
+    const { content: held, readBy } = useContent.getState();
+    const base = held?.cursor && readBy === APP_VERSION ? held : null;
     const { feed, skipped } = await fetchContent(base?.cursor);
     clearTimeout(slow);
     if (skipped.length > 0)
       reportError(new Error(`Skipped unreadable content: ${skipped.slice(0, 20).join(', ')}`));
     noteServerTime(feed.serverTime);
     const copy = { content: applyFeed(base, feed), syncedAt: Date.parse(feed.serverTime) };
-    useContent.setState({ ...copy, server: 'reached' });
+    useContent.setState({ ...copy, readBy: APP_VERSION, server: 'reached' });
     if (copy.content !== base || useContent.getState().unsaved)
       useContent.setState({ unsaved: !(await writeCopies(copy)) });
     noteSync(copy);
@@ -75,8 +78,8 @@ export function syncContent(): Promise<void> {
 /** Drops all but the shelters. */
 export async function clearContentCache(): Promise<void> {
   await useContent.getState().syncing;
-  await clearCachedFiles();
   useContent.setState(({ content }) => ({ content: content && sheltersOnly(content) }));
+  await clearCachedFiles();
 }
 
 export const startContent = (): (() => void) => keepInSync(syncContent, MINUTE_MS);
