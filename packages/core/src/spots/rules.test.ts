@@ -112,15 +112,18 @@ test('a condition at the end of a shelter’s name holds for each hazard that ha
     hazards: [{ kind: 'tsunami' }, { kind: 'flood', note: '屋上' }],
   });
   expect(hazardsOf(hotel)?.map(({ note }) => note)).toEqual(['5階以上', '屋上']);
+  expect(hazardsOf({ ...hotel, name: '中学校（校舎２階以上）' })?.[0]?.note).toBe('校舎2階以上');
+  expect(hazardsOf({ ...hotel, name: 'ホテル（本館）' })).toEqual(hotel.hazards);
   expect(hazardsOf({ ...hotel, hazards: undefined })).toBeUndefined();
 });
 
 test('a floor condition is put in English, and any other is left whole', () => {
-  const notes = ['２階以上', '3階以上', '11階以上', '3階以上（西棟のみ）'];
+  const notes = ['２階以上', '3階以上', '11階以上', '５階以上の通路及び階段', '3階以上（西棟のみ）'];
   expect(notes.map((note) => hazardNote(note, 'en'))).toEqual([
     '2nd floor and up',
     '3rd floor and up',
     '11th floor and up',
+    '5th floor and up, corridors and stairs',
     '3階以上（西棟のみ）',
   ]);
   expect(hazardNote('3階以上', 'ja')).toBe('3階以上');

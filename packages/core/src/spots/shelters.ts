@@ -11,17 +11,20 @@ export const hasUnknownHazards = (place: Place): boolean =>
 
 /** Some cities put a condition for all hazards at the end of the name: "○○ホテル（５階以上）". */
 export function hazardsOf({ name, hazards }: Spot): Hazard[] | undefined {
-  const note = /\((\d+階[^()]*)\)$/.exec(name.normalize('NFKC'))?.[1];
+  const note = /\(([^()]*\d階[^()]*)\)$/.exec(name.normalize('NFKC'))?.[1];
   return note ? hazards?.map((hazard) => ({ ...hazard, note: hazard.note ?? note })) : hazards;
 }
+
+const FROM_FLOOR = /^(\d+)(?:階|F)以上(の?通路(?:及び|、|・)階段)?$/;
 
 function ordinal(number: number): string {
   const isTeen = Math.floor(number / 10) % 10 === 1;
   return number + ((!isTeen && ['th', 'st', 'nd', 'rd'][number % 10]) || 'th');
 }
 
-/** Conditions are published in Japanese only. The usual one has an English form; any other stays as written. */
+/** Conditions are published in Japanese only. The usual ones have an English form; any other stays as written. */
 export function hazardNote(note: string, language: Language): string {
-  const floor = /^(\d+)(?:階|F)以上$/.exec(note.normalize('NFKC').trim())?.[1];
-  return language === 'en' && floor ? `${ordinal(Number(floor))} floor and up` : note;
+  const [, floor, passages] = FROM_FLOOR.exec(note.normalize('NFKC').trim()) ?? [];
+  if (language !== 'en' || !floor) return note;
+  return `${ordinal(Number(floor))} floor and up${passages ? ', corridors and stairs' : ''}`;
 }
