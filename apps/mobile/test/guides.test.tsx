@@ -47,6 +47,14 @@ describe('transport', () => {
     expectTexts('南ポート');
   });
 
+  test('a long line has a pin for every stop, and rows only for those near the screen', async () => {
+    const stops = Array.from({ length: 500 }, (_, n) => ({ name: `Port ${n}`, ...away(n * 10) }));
+    server.publish({ transportGuides: [{ ...bikes, stops }] });
+    await launchApp('transport/bike');
+    expect(await mapPins()).toHaveLength(500);
+    expect(screen.getAllByText(/^Port \d+$/).length).toBeLessThan(50);
+  });
+
   test('a guide that is not published leads to the list, which says when it is empty', async () => {
     await launchApp('transport/bike');
     expectTexts('This guide is not available');

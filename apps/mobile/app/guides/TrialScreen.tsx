@@ -6,9 +6,7 @@ import { AwaitingContent } from '@/components/AwaitingContent';
 import { EmptyState } from '@/components/EmptyState';
 import { MapAndText } from '@/components/guides/MapAndText';
 import { Programme } from '@/components/guides/Programme';
-import type { MapPin } from '@/components/map/types';
 import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
 import { SpotRow } from '@/components/spots/SpotRow';
 import { useContentList, useHasAllContent } from '@/hooks/useCityContent';
 import { useFormat } from '@/hooks/useFormat';
@@ -34,16 +32,22 @@ function Trial(): ReactElement {
   const zones = useVisibleSpots().filter(({ id, category }) =>
     zoneIds.size > 0 ? zoneIds.has(id) : category === 'trial_zone',
   );
-  const pins = zones.map(({ id, lat, lng, name, nameEn }): MapPin => ({
-    id,
-    lat,
-    lng,
-    icon: 'trial_zone',
-    label: local(name, nameEn),
+  const pins = zones.map((zone) => ({
+    id: zone.id,
+    lat: zone.lat,
+    lng: zone.lng,
+    icon: 'trial_zone' as const,
+    label: local(zone.name, zone.nameEn),
+    zone,
   }));
 
   return (
-    <MapAndText pins={pins} onPinPress={(id) => navigation.navigate('SpotDetail', { id })}>
+    <MapAndText
+      pins={pins}
+      onPinPress={(id) => navigation.navigate('SpotDetail', { id })}
+      rowsTitle={t('guides.trial.zones')}
+      renderRow={({ zone }) => <SpotRow spot={zone} />}
+    >
       {running.length === 0 && (
         <EmptyState
           icon="calendar-outline"
@@ -55,13 +59,6 @@ function Trial(): ReactElement {
         <Programme key={program.id} program={program} status="running" />
       ))}
       {running.length === 0 && next && <Programme program={next} status="upcoming" />}
-      {zones.length > 0 && (
-        <Section flush title={t('guides.trial.zones')}>
-          {zones.map((zone) => (
-            <SpotRow key={zone.id} spot={zone} />
-          ))}
-        </Section>
-      )}
     </MapAndText>
   );
 }

@@ -33,6 +33,8 @@ export function Guide({ guide }: { guide: TransportGuide }): ReactElement {
       selectedPinId={selected?.id}
       onPinPress={setSelectedId}
       onPress={() => setSelectedId(undefined)}
+      rowsTitle={t(`guides.transport.stops.${guide.mode}`)}
+      renderRow={(stop) => <StopRow stop={stop} />}
       caption={
         selected && (
           <View aria-live="polite">
@@ -58,13 +60,6 @@ export function Guide({ guide }: { guide: TransportGuide }): ReactElement {
           <Text>{fares}</Text>
         </Section>
       ) : null}
-      {stops.length > 0 && (
-        <Section flush title={t(`guides.transport.stops.${guide.mode}`)}>
-          {stops.map((stop) => (
-            <StopRow key={stop.id} stop={stop} />
-          ))}
-        </Section>
-      )}
     </MapAndText>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { CityMap } from '@/components/map/CityMap';
 import type { MapPin } from '@/components/map/types';
-import { useColors } from '@/hooks/useTheme';
+import { Section } from '@/components/Section';
+import { space } from '@/constants/theme';
 
-interface MapAndTextProps {
-  pins: readonly MapPin[];
+interface MapAndTextProps<Pin> {
+  pins: readonly Pin[];
   selectedPinId?: string;
   onPinPress: (id: string) => void;
   /** A tap on the map that hit no pin. */
@@ -13,28 +14,52 @@ interface MapAndTextProps {
   /** Stays right under the map while the text scrolls. */
   caption?: ReactNode;
   children: ReactNode;
+  /** After the text, each pin has a row under this title. */
+  rowsTitle: string;
+  renderRow: (pin: Pin) => ReactElement;
 }
 
 /** The map stands outside the scrolling text, so that the two never compete for a drag. */
-export function MapAndText({ pins, onPinPress, caption, children, ...map }: MapAndTextProps): ReactElement {
-  const colors = useColors();
+export function MapAndText<Pin extends MapPin>({
+  pins,
+  onPinPress,
+  caption,
+  children,
+  rowsTitle,
+  renderRow,
+  ...map
+}: MapAndTextProps<Pin>): ReactElement {
   return (
-    <View style={[styles.fill, { backgroundColor: colors.card }]}>
+    <>
       {pins.length > 0 && (
         <View style={styles.map}>
           <CityMap {...map} pins={pins} initialFit={pins} onPinPress={([id]) => id && onPinPress(id)} />
         </View>
       )}
       {caption}
-      <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.text}>
-        {children}
-      </ScrollView>
-    </View>
+      <FlatList
+        tabIndex={0}
+        data={pins}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={
+          <>
+            {children}
+            {pins.length > 0 && (
+              <View style={styles.rowsTitle}>
+                <Section title={rowsTitle}>{null}</Section>
+              </View>
+            )}
+          </>
+        }
+        contentContainerStyle={styles.text}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   map: { height: '36%' },
-  text: { flexGrow: 1 },
+  // The rows are the section's body, so they begin where its padding would.
+  rowsTitle: { marginBottom: -space.lg },
+  text: { paddingBottom: space.lg },
 });
