@@ -11,7 +11,7 @@ export const spot = defineTexts(
       shelter: '避難場所',
       parking: '提携駐車場',
       issuing_shop: 'お店',
-      trial_zone: '社会実験ゾーン',
+      trial_zone: '社会実験',
       mine: 'マイスポット',
     },
     routeTo: '{{name}}へのルート',

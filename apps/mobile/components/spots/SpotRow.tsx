@@ -1,7 +1,7 @@
 import type { LatLng } from '@city-guide/core/geo';
 import { isSpot, parkingRole, type Place, placeName } from '@city-guide/core/spots';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -29,20 +29,10 @@ interface SpotRowProps {
   onLocate?: () => void;
   /** Called as the row leads to the details or the route. */
   onOpen?: () => void;
-  /** In place of Route and the heart. */
-  actions?: ReactNode;
 }
 
 /** A published spot or a my spot in a list. Tapping it opens its details. */
-export function SpotRow({
-  spot,
-  from,
-  selected,
-  hasCoupon,
-  onLocate,
-  onOpen,
-  actions,
-}: SpotRowProps): ReactElement {
+export function SpotRow({ spot, from, selected, hasCoupon, onLocate, onOpen }: SpotRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
@@ -91,29 +81,29 @@ export function SpotRow({
           <Text bold numberOfLines={spot.category === 'shelter' ? undefined : 2} testID="spot-name">
             {name}
           </Text>
-          <View style={styles.facts}>
-            {distance && (
-              <Text bold size="small" color="accentText" testID="spot-distance">
-                {distance}
-              </Text>
-            )}
-            <RowTags spot={spot} />
-            {hasCoupon && <Tag tone="accent" icon="pricetag" label={t('spot.coupon')} />}
+          <View style={styles.besideActions}>
+            <View style={styles.facts}>
+              {distance && (
+                <Text bold size="small" color="accentText" testID="spot-distance">
+                  {distance}
+                </Text>
+              )}
+              <RowTags spot={spot} />
+              {hasCoupon && <Tag tone="accent" icon="pricetag" label={t('spot.coupon')} />}
+            </View>
+            <SpotNote spot={spot} />
           </View>
-          <SpotNote spot={spot} />
         </View>
       </Touchable>
-      {actions ?? (
-        <>
-          <IconButton
-            icon="navigate-outline"
-            color="accent"
-            label={t('spot.routeTo', { name })}
-            onPress={openRoute}
-          />
-          {isSpot(spot) && <FavoriteButton spot={spot} />}
-        </>
-      )}
+      <View style={styles.actions}>
+        <IconButton
+          icon="navigate-outline"
+          color="accent"
+          label={t('spot.routeTo', { name })}
+          onPress={openRoute}
+        />
+        {isSpot(spot) && <FavoriteButton spot={spot} />}
+      </View>
     </View>
   );
 }
@@ -132,12 +122,14 @@ function RowTags({ spot }: { spot: Place }): ReactElement {
   );
 }
 
+const LINE_GAP = space.xs / 2;
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.lg,
-    paddingRight: space.xs,
+    paddingRight: space.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
   mark: { position: 'absolute', top: 0, bottom: 0, left: 0, width: space.xs },
@@ -162,12 +154,15 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.sm,
   },
-  texts: { flex: 1, gap: space.xs / 2 },
+  texts: { flex: 1, gap: LINE_GAP },
+  // The actions stand under the name, which then has the row's whole width.
+  actions: { position: 'absolute', right: space.xs, bottom: space.xs, flexDirection: 'row' },
+  besideActions: { minHeight: size.touch - space.xs, paddingRight: 2 * size.touch, gap: LINE_GAP },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
-    rowGap: space.xs / 2,
+    rowGap: LINE_GAP,
   },
 });
