@@ -7,10 +7,14 @@ import {
   mapPins,
   panMap,
   pressPin,
+  screenPoint,
   selectedPinId,
+  showOnMap,
   waitForMap,
 } from './support/map';
 import { button, denyLocation, expect, expectAccessible, openTab, shown, test } from './support/test';
+
+const CASTLE = { lat: 33.498471, lng: 137.98997 };
 
 const rows = (page: Page) => page.getByTestId('spot-row').filter({ visible: true });
 const row = (page: Page, name: string) => rows(page).filter({ has: page.getByText(name, { exact: true }) });
@@ -32,6 +36,15 @@ const showsWhole = (page: Page, name: string) =>
     const { left, top, bottom } = element.getBoundingClientRect();
     return [top + 2, bottom - 2].every((y) => element.contains(document.elementFromPoint(left + 100, y)));
   });
+
+const handleTop = async (page: Page) => Math.round((await page.getByTestId('sheet-handle').boundingBox())!.y);
+
+async function dragHandleTo(page: Page, y: number) {
+  await page.getByTestId('sheet-handle').hover();
+  await page.mouse.down();
+  await page.mouse.move(195, y, { steps: 8 });
+  await page.mouse.up();
+}
 
 test('acceptance 1: pins and rows appear, nearest first; fault 20: every spelling finds the same', async ({
   page,
@@ -84,6 +97,7 @@ test('acceptance 10: car parks and issuing shops have distinct pins, and a car p
   page,
 }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('/map');
   await chip(page, 'Parking').click();
   await expect(chip(page, 'Car parks 60')).toBeVisible();
@@ -91,6 +105,7 @@ test('acceptance 10: car parks and issuing shops have distinct pins, and a car p
   await expect
     .poll(async () => [...new Set((await drawn(page, 'pin-image')).map(({ image }) => image))].sort())
     .toEqual(['pin_issuing_shop', 'pin_parking']);
+  await page.setViewportSize({ width: 390, height: 844 });
   await expectAccessible(page);
   await pressPin(page, 'parking-1');
   await row(page, 'Honmachi Parking 1').getByTestId('spot-name').click();
@@ -127,29 +142,35 @@ test('the sheet drags to a peek and to full, a row is shown on the map, and an a
 }) => {
   await page.goto('/map?category=sightseeing');
   await waitForMap(page);
-  const handle = page.getByTestId('sheet-handle');
-  const handleTop = async () => Math.round((await handle.boundingBox())!.y);
-  async function dragHandleTo(y: number) {
-    await handle.hover();
-    await page.mouse.down();
-    await page.mouse.move(195, y, { steps: 8 });
-    await page.mouse.up();
-  }
-  const half = await handleTop();
-  await dragHandleTo(800);
-  await expect.poll(handleTop).toBeGreaterThan(700);
-  await dragHandleTo(60);
+  await page.getByTestId('sheet-handle').hover();
+  const half = await handleTop(page);
+  await dragHandleTo(page, 800);
+  await expect.poll(() => handleTop(page)).toBeGreaterThan(700);
+  await dragHandleTo(page, 60);
   await expect(button(page, 'Show more of the map')).toBeVisible();
 
   await button(page, 'Show Yumenagi Castle on the map').click();
-  await expect.poll(handleTop).toBe(half);
+  await expect.poll(() => handleTop(page)).toBe(half);
   await expect.poll(() => showsWhole(page, 'Yumenagi Castle')).toBe(true);
   await waitForMap(page);
-  expect(await isInView(page, { lat: 33.498471, lng: 137.98997 })).toBe(true);
+  expect(await isInView(page, CASTLE)).toBe(true);
   await panMap(page, { x: 30, y: 0 });
   await button(page, 'Search this area').click();
   await expect.poll(() => rows(page).count()).toBeLessThan(4);
   await expect(row(page, 'Yumenagi Castle')).toBeVisible();
+});
+
+test('a pin low on the map stays in view when the sheet rises from its peek', async ({ page }) => {
+  await page.goto('/map?category=sightseeing');
+  await showOnMap(page, CASTLE, 16);
+  await dragHandleTo(page, 800);
+  await expect.poll(() => handleTop(page)).toBeGreaterThan(700);
+  await panMap(page, { x: 0, y: 300 });
+  const { x, y } = await screenPoint(page, CASTLE);
+  await page.mouse.click(x, y);
+  await expect.poll(() => showsWhole(page, 'Yumenagi Castle')).toBe(true);
+  await expect.poll(() => isInView(page, CASTLE)).toBe(true);
+  expect((await mapCamera(page)).zoom).toBe(16);
 });
 
 test('Home’s search opens a full list with the field ready, and a search returns to the map', async ({
@@ -158,11 +179,9 @@ test('Home’s search opens a full list with the field ready, and a search retur
   await page.goto('/');
   await button(page, 'Find a place').click();
   await expect(page.getByRole('searchbox')).toBeFocused();
-  await expect.poll(async () => (await page.getByTestId('sheet-handle').boundingBox())!.y).toBeLessThan(150);
+  await expect.poll(() => handleTop(page)).toBeLessThan(150);
   await page.keyboard.type('lighthouse\n');
-  await expect
-    .poll(async () => (await page.getByTestId('sheet-handle').boundingBox())!.y)
-    .toBeGreaterThan(350);
+  await expect.poll(() => handleTop(page)).toBeGreaterThan(350);
   await expect.poll(async () => (await drawn(page, 'pin-image')).map(({ id }) => id)).toContain('lighthouse');
 });
 

@@ -1,3 +1,4 @@
+import { MOST_PINS } from '@city-guide/core/map';
 import {
   drawn,
   mapCamera,
@@ -38,6 +39,25 @@ test('the map draws our own tiles and pins, asks no other host, and clusters bel
   await page.mouse.click(x, y);
   await expect.poll(async () => (await mapCamera(page)).zoom).toBe(14);
   expect(elsewhere).toEqual([]);
+});
+
+test('a city with too many pins to send is clustered by its true numbers', async ({ page }) => {
+  await page.route('**/content*', async (route) => {
+    const feed = await (await route.fetch()).json();
+    const spots = Array.from({ length: 4000 }, (_, n) => ({
+      ...feed.spots.find(({ id }: { id: string }) => id === 'castle'),
+      id: `spot-${n}`,
+      lat: ARCADE.lat + Math.sin(n) / 400,
+      lng: ARCADE.lng + Math.sin(n * 7.7) / 400,
+    }));
+    await route.fulfill({ json: feed.reset ? { ...feed, spots } : feed });
+  });
+  await page.goto('/map');
+  await showOnMap(page, ARCADE, 10);
+  await expect
+    .poll(async () => (await drawn(page, 'cluster')).map(({ point_count, more }) => point_count + more)[0])
+    .toBe(4000);
+  expect((await mapPins(page)).length).toBeLessThanOrEqual(MOST_PINS);
 });
 
 test('pins and the selection outlast a change of theme', async ({ page }) => {

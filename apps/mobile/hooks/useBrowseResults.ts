@@ -6,9 +6,11 @@ import {
   orderByDistance,
   orderByName,
   type Place,
+  type PlaceFilter,
   placeTest,
   type Remedy,
 } from '@city-guide/core/spots';
+import type { Category } from '@city-guide/core/wire';
 import { useEffect, useMemo } from 'react';
 import { choose, useBrowse } from '@/stores/browseStore';
 import { useLibraryStatus } from '@/stores/libraryStore';
@@ -27,6 +29,8 @@ export interface BrowseResults {
   /** When there are no rows, the filter to blame. */
   remedy: Remedy | null;
   searching: boolean;
+  /** The chosen category, if it has no places at all. */
+  emptyCategory: Category | undefined;
   groupColor: string | undefined;
 }
 
@@ -56,12 +60,13 @@ export function useBrowseResults(origin: LatLng | null): BrowseResults {
 
   const filter = useMemo(() => ({ ...choices, group, coupons }), [choices, group, coupons]);
   const passes = useMemo(() => {
-    const passing = (loosened: object): boolean[] =>
-      places.map(placeTest({ ...filter, ...loosened }, today, utcOffset));
+    const passing = (some: PlaceFilter): boolean[] => places.map(placeTest(some, today, utcOffset));
+    const { area, period, hazard, role, ...broad } = filter;
+    const list = passing(filter);
     return {
-      list: passing({}),
-      map: passing({ area: undefined }),
-      category: passing({ period: undefined, hazard: undefined, role: undefined }),
+      list,
+      map: area ? passing({ ...filter, area: undefined }) : list,
+      category: (period ?? hazard ?? role) ? passing({ ...broad, area }) : list,
     };
   }, [places, filter, today, utcOffset]);
   const listed = useMemo(() => order.filter((at) => passes.list[at]), [order, passes]);
@@ -72,10 +77,13 @@ export function useBrowseResults(origin: LatLng | null): BrowseResults {
       places.filter((_, at) => passing[at] && (!scores || scores[at]));
     return { pinned: among(passes.map), inCategory: filter.category ? among(passes.category) : [] };
   }, [places, passes, scores, filter]);
+  const { category } = choices;
+  const isEmpty = rows.length === 0 && !places.some(placeTest({ category }, today, utcOffset));
 
   return {
     ...matches,
     rows,
+    emptyCategory: isEmpty ? category : undefined,
     remedy: rows.length > 0 ? null : findRemedy(listPlaces(places, order, scores), filter, today, utcOffset),
     searching: scores !== null,
     groupColor: group?.group.color,

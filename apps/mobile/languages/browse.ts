@@ -56,6 +56,8 @@ export const browse = defineTexts(
     empty: {
       noMatch: '「{{query}}」は見つかりませんでした',
       nothing: '該当するスポットがありません',
+      category: '「{{category}}」は現在掲載がありません',
+      noShelters: '避難場所は、自治体の防災情報や現地の標識で確認してください。',
       spelling: 'ことばを短くするか、別の表記でお試しください。',
       unpublished: 'スポットが公開されると、ここに表示されます。',
       startOver: '検索をやり直す',
@@ -128,6 +130,8 @@ export const browse = defineTexts(
     empty: {
       noMatch: 'Nothing found for “{{query}}”',
       nothing: 'No places to show',
+      category: 'Nothing is listed under {{category}}',
+      noShelters: 'To find a shelter, follow the city’s emergency information and the signs on the street.',
       spelling: 'Try fewer words, or another spelling.',
       unpublished: 'Spots appear here once the city publishes them.',
       startOver: 'Start over',

@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import { createPreferences } from './createPreferences';
 
 /** What the user has asked to see. */
-export interface Choices extends Omit<PlaceFilter, 'group' | 'coupons'> {
+interface Choices extends Omit<PlaceFilter, 'group' | 'coupons'> {
   /** A group's id. */
   group?: string;
   coupons?: boolean;
@@ -33,8 +33,8 @@ interface BrowseState {
   selectedId: string | null;
   /** The pins that lay under the last tap. */
   pile: string[];
-  /** What the camera is to show next, or that it follows the user. Null leaves it where it is. */
-  aim: 'user' | 'results' | 'selection' | null;
+  /** What the camera is to show next, or that it follows the user. `pin` is the selection at the same zoom. */
+  aim: 'user' | 'results' | 'selection' | 'pin' | null;
   /** Whether the list has yet to scroll to the selected row. */
   revealing: boolean;
   /** Whether the user has moved the map since it was last aimed or searched. */
@@ -129,14 +129,15 @@ export function moveSheet(sheet: SheetStop): void {
 
 /** Tapping the same pins again moves on to the next of them. */
 export function selectPin(ids: string[]): void {
-  const { pile: before, selectedId } = useBrowse.getState();
+  const { pile: before, selectedId, sheet } = useBrowse.getState();
   const again = selectedId !== null && ids.length === before.length && ids.every((id) => before.includes(id));
   const pile = again ? before : ids;
   const next = again ? (pile.indexOf(selectedId) + 1) % pile.length : 0;
   useBrowse.setState({
     pile,
     selectedId: pile[next],
-    aim: null,
+    // The sheet rises from its peek, and would cover the pin.
+    aim: sheet === 'peek' ? 'pin' : null,
     revealing: true,
     typing: false,
     sheet: 'half',

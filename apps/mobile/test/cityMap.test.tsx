@@ -1,4 +1,5 @@
 import { distanceM } from '@city-guide/core/geo';
+import { MOST_PINS } from '@city-guide/core/map';
 import type { City } from '@city-guide/core/wire';
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
@@ -61,9 +62,9 @@ test('pins are drawn by kind, and a tap reports all that share a point', async (
 
 test('a fit asked for before the map has loaded frames the pins above the sheet', async () => {
   const camera = await show({ insets: { top: 100, bottom: 400 } });
-  camera.fit(PINS);
+  act(() => camera.fit(PINS));
   for (const pin of PINS) expect(await map.isInView(pin)).toBe(true);
-  camera.moveTo(away(5000), { zoom: 17 });
+  act(() => camera.moveTo(away(5000), { zoom: 17 }));
   expect(await map.isInView(away(5000))).toBe(true);
   expect(await map.isInView(HERE)).toBe(false);
 });
@@ -77,6 +78,23 @@ test('a pan is reported, and a tap on a cluster zooms in from there', async () =
   expect(onSettle.mock.calls).toEqual([[expect.objectContaining({ zoom: 11 })]]);
   await map.pressCluster(HERE);
   expect((await map.mapCamera()).zoom).toBe(13);
+});
+
+test('of many pins the map is sent those near its view, and clusters still count them all', async () => {
+  const pins = Array.from({ length: 6000 }, (_, n): MapPin => {
+    return { id: `${n}`, icon: 'shop', ...away(Math.floor(n / 60) * 50, (n % 60) * 50) };
+  });
+  const camera = await show({ pins, clustered: true, selectedPinId: '5999' });
+  expect(await map.mapPinIds()).toContain('0');
+  expect(await map.mapPinIds()).not.toContain('5999');
+  expect(await map.selectedPinId()).toBe('5999');
+  act(() => camera.moveTo(pins[5999]!, { zoom: 17 }));
+  expect(await map.mapPinIds()).toEqual(expect.arrayContaining(['5998', '5999']));
+
+  await map.panMap(pins[3000]!, 11);
+  const sent = await map.mapPins();
+  expect(sent.length).toBeLessThanOrEqual(MOST_PINS);
+  expect(sent.reduce((sum, { more = 0 }) => sum + 1 + more, 0)).toBe(pins.length);
 });
 
 test('a long press and a dragged pin give their positions', async () => {
@@ -127,7 +145,8 @@ test('when neither style loads, a notice offers another try; a missing tile is n
 
 test('with no token, a notice stands in for the map', async () => {
   const env = jest.replaceProperty(process.env, 'EXPO_PUBLIC_MAPBOX_TOKEN', ' ');
-  (await show()).fit(PINS);
+  const camera = await show();
+  act(() => camera.fit(PINS));
   expect(screen.getByText('This build of the app has no map')).toBeOnTheScreen();
   expect(screen.queryByTestId('city-map')).toBeNull();
   env.restore();

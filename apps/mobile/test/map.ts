@@ -51,7 +51,9 @@ async function points<Properties>(id: OverlayId) {
 
 /** `image` is `pin_<icon>`, unless the pin has a colour or a number of its own. */
 export const mapPins = () =>
-  points<{ id: string; color: string; image?: string; number?: string; label?: string }>('pins');
+  points<{ id: string; color: string; more?: number; image?: string; number?: string; label?: string }>(
+    'pins',
+  );
 
 export const mapPinIds = async () => (await mapPins()).map(({ id }) => id);
 

@@ -124,7 +124,7 @@ test('a group that no longer exists is left, and hides nothing', async () => {
   await launchApp('map?groupId=gone');
   expect(rowNames()).toEqual(BY_DISTANCE);
   await pickChip('Sightseeing');
-  expect(await isInView(away(3000))).toBe(true);
+  expect(await isInView(away(1500))).toBe(true);
 });
 
 test('pins on the same point can all be reached', async () => {

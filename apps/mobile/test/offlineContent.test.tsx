@@ -54,6 +54,7 @@ test('fault 11: a cold start offline has pins and rows, and the rows outlast a m
   await sendMapEvent('MapLoadingError');
   await sendMapEvent('MapLoadingError');
   expect(screen.queryByTestId('city-map')).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Zoom in|Current location)$/ })).toBeNull();
   await pickChip('Sightseeing');
   expect(rowNames()).toEqual(['Castle']);
 });
@@ -66,6 +67,26 @@ test('a first launch offline shows the build’s shelters with their date, then 
   expect(screen.getByText('Offline – showing data from May 13, 2030, 12:00')).toBeOnTheScreen();
   await setOnline(true);
   expect(rowNames()).toEqual(['School', 'Castle']);
+});
+
+test('with only the shelters on the device, another category is not called empty', async () => {
+  mockBundle = { city: CITY, spots: [SCHOOL], syncedAt: NOW };
+  device.online = false;
+  await launchApp('map?category=sightseeing');
+  expect(screen.getByText('The guide could not be loaded')).toBeOnTheScreen();
+});
+
+test('after an update of the app its copy still shows, and what it had skipped is fetched', async () => {
+  server.publish({ spots: [aSpot('Garden', away(900))] });
+  await launchApp();
+  const stored = JSON.parse(device.files.get('cache/content/test.json')!);
+  stored.content.spots = stored.content.spots.filter(({ id }: Spot) => id !== 'Garden');
+  device.files.set('cache/content/test.json', JSON.stringify({ ...stored, readBy: '0.0.1' }));
+  await restartOffline();
+  expect(rowNames()).toEqual(['School', 'Castle']);
+  await setOnline(true);
+  await restartOffline();
+  expect(rowNames()).toEqual(['School', 'Castle', 'Garden']);
 });
 
 test('a first launch with nothing to show says so, and can try again', async () => {

@@ -91,6 +91,15 @@ test('shelters list their hazards with conditions, and unknown is never offered 
   expectTexts(/Do not assume it is safe/);
 });
 
+test('a city that lists no shelters says so, and blames no filter', async () => {
+  server.publish({ spots: [aSpot('Castle')] });
+  await launchApp('map?category=shelter');
+  expectTexts('Nothing is listed under Shelters', /^To find a shelter/);
+  expect(screen.queryByText(/A filter is hiding|Any hazard/)).toBeNull();
+  await tap('Show all categories');
+  expect(rowNames()).toEqual(['Castle']);
+});
+
 test('a sample city and its shelters are marked as invented', async () => {
   server.publish({ city: { ...CITY, sample: true }, spots: [aSpot('School', { category: 'shelter' })] });
   await launchApp();

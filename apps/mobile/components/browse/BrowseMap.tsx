@@ -1,21 +1,20 @@
-import { isWithin, type LatLng } from '@city-guide/core/geo';
-import { ZOOMS } from '@city-guide/core/map';
-import { inPinOrder, isSpot, parkingRole, placeName, pointsToFrame } from '@city-guide/core/spots';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import type { LatLng } from '@city-guide/core/geo';
+import { inPinOrder, isSpot, parkingRole, placeName } from '@city-guide/core/spots';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { CityMap } from '@/components/map/CityMap';
-import type { MapCamera, MapInsets, MapPin, MapView } from '@/components/map/types';
+import type { MapCamera, MapPin, MapView } from '@/components/map/types';
 import type { BrowseResults } from '@/hooks/useBrowseResults';
 import { useCity } from '@/hooks/useCityContent';
 import { useFormat } from '@/hooks/useFormat';
 import { clearSelection, noteUserMove, searchArea, selectPin, useBrowse } from '@/stores/browseStore';
-import { useLocation } from '@/stores/locationStore';
 import { haptic } from '@/utils/haptics';
-import { MapControls } from './MapControls';
+import { BUTTONS_WIDTH, MapControls } from './MapControls';
+import { useAim } from './useAim';
 
 interface BrowseMapProps {
   results: BrowseResults;
-  insets: Required<MapInsets>;
+  insets: { top: number; bottom: number };
   /** How much of the map shows between the insets. */
   openHeight: number;
 }
@@ -32,30 +31,30 @@ export function BrowseMap({ results, insets, openHeight }: BrowseMapProps): Reac
   const addMySpot = ({ lat, lng }: LatLng): void => navigation.navigate('MySpotEdit', { lat, lng });
   const centre = view?.center ?? start;
   return (
-    <>
-      <CityMap
-        ref={camera}
-        insets={insets}
-        pins={pins}
-        clustered={!results.groupColor}
-        selectedPinId={selectedId}
-        onPinPress={(ids) => {
-          haptic('tap');
-          selectPin(ids);
-        }}
-        onPress={clearSelection}
-        onLongPress={addMySpot}
-        onUserMove={noteUserMove}
-        onSettle={setView}
-      />
-      <MapControls
-        insets={insets}
-        openHeight={openHeight}
-        onZoom={(levels) => camera.current?.zoomBy(levels)}
-        onAdd={() => centre && addMySpot(centre)}
-        onSearchArea={() => view && searchArea(view.bounds)}
-      />
-    </>
+    <CityMap
+      ref={camera}
+      insets={{ ...insets, right: BUTTONS_WIDTH }}
+      pins={pins}
+      clustered={!results.groupColor}
+      selectedPinId={selectedId}
+      onPinPress={(ids) => {
+        haptic('tap');
+        selectPin(ids);
+      }}
+      onPress={clearSelection}
+      onLongPress={addMySpot}
+      onUserMove={noteUserMove}
+      onSettle={setView}
+      controls={
+        <MapControls
+          insets={insets}
+          openHeight={openHeight}
+          onZoom={(levels) => camera.current?.zoomBy(levels)}
+          onAdd={() => centre && addMySpot(centre)}
+          onSearchArea={() => view && searchArea(view.bounds)}
+        />
+      }
+    />
   );
 }
 
@@ -76,41 +75,4 @@ function usePins({ pinned, groupColor }: BrowseResults): MapPin[] {
       })),
     [places, parking, language, groupColor],
   );
-}
-
-/** Moves the camera as the store asks, once the screen is in front and there is something to show. */
-function useAim(
-  camera: { current: MapCamera | null },
-  { rows, groupColor }: BrowseResults,
-  view: MapView | undefined,
-): void {
-  const focused = useIsFocused();
-  const bounds = useCity()?.bounds;
-  const { aim, selectedId, choices, sheet } = useBrowse();
-  const followed = useLocation(({ position }) => (aim === 'user' ? position : null));
-  const zoom = Math.max(view?.zoom ?? 0, ZOOMS.closestFit);
-
-  // Following begins at street level, and from then on leaves the zoom to the user.
-  const following = useRef(false);
-  const farOut = view !== undefined && view.zoom < ZOOMS.start;
-  useEffect(() => {
-    if (!followed) following.current = false;
-    if (!focused || !followed || !bounds || !isWithin(followed, bounds)) return;
-    camera.current?.moveTo(followed, farOut && !following.current ? { zoom: ZOOMS.start } : {});
-    following.current = true;
-  }, [camera, focused, followed, bounds, sheet, farOut]);
-
-  useEffect(() => {
-    if (!focused || !bounds || rows.length === 0) return;
-    if (aim === 'results') {
-      if (choices.group && !groupColor) return;
-      const whole = choices.group ?? choices.category === 'parking';
-      camera.current?.fit(whole ? rows : pointsToFrame(rows, useLocation.getState().position, bounds));
-    } else if (aim === 'selection') {
-      const place = rows.find(({ id }) => id === selectedId);
-      if (!place) return;
-      camera.current?.moveTo(place, { zoom });
-    } else return;
-    useBrowse.setState({ aim: null, panned: false });
-  }, [camera, focused, bounds, aim, rows, selectedId, choices, groupColor, zoom]);
 }

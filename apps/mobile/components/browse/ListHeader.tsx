@@ -1,4 +1,3 @@
-import type { Place } from '@city-guide/core/spots';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
+import type { BrowseResults } from '@/hooks/useBrowseResults';
 import { useCity, useHasAllContent, useIsOffline } from '@/hooks/useCityContent';
 import { setQuery, submitQuery, useBrowse, useRecentSearches } from '@/stores/browseStore';
 import { requestLocation, useLocation } from '@/stores/locationStore';
@@ -14,7 +14,7 @@ import { openSystemSettings } from '@/utils/systemSettings';
 import { Refinements } from './Refinements';
 
 /** What scrolls away above the rows. */
-export function ListHeader({ inCategory }: { inCategory: Place[] }): ReactElement {
+export function ListHeader({ results }: { results: BrowseResults }): ReactElement {
   const { t } = useTranslation();
   const [city, complete, offline] = [useCity(), useHasAllContent(), useIsOffline()];
   return (
@@ -24,7 +24,7 @@ export function ListHeader({ inCategory }: { inCategory: Place[] }): ReactElemen
       {offline && city && !complete && (
         <Banner icon="shield-checkmark-outline" text={t('browse.sheltersOnly')} style={styles.banner} />
       )}
-      <Refinements places={inCategory} />
+      {!results.emptyCategory && <Refinements places={results.inCategory} />}
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { OfflineBar } from '@/components/OfflineBar';
 import { radius, shadow } from '@/constants/theme';
 import type { BrowseResults } from '@/hooks/useBrowseResults';
@@ -18,6 +19,9 @@ interface ListSheetProps {
   screenHeight: number;
 }
 
+/** It never changes: the library takes a new `index` as already reached, during its render, and omits `onChange`. */
+const FIRST_INDEX = SHEET_STOPS.indexOf('half');
+
 /**
  * Only the handle drags the sheet, so the list scrolls at every height. The library lays its content out at
  * full height, partly below the screen; the list is cut to what shows, or its last rows could not be reached.
@@ -25,7 +29,7 @@ interface ListSheetProps {
 export function ListSheet({ results, activity, heights, screenHeight }: ListSheetProps): ReactElement {
   const colors = useColors();
   const wanted = useBrowse((state) => state.sheet);
-  const [reached, setReached] = useState(wanted);
+  const [reached, setReached] = useState<SheetStop>('half');
   const { peek, half, full } = heights;
   const snapPoints = useMemo(() => [peek, half, full], [peek, half, full]);
 
@@ -34,6 +38,17 @@ export function ListSheet({ results, activity, heights, screenHeight }: ListShee
   const listHeight = useAnimatedStyle(() => ({
     height: (screenHeight - top.get() > resting + 1 ? full : resting) - HANDLE_HEIGHT,
   }));
+
+  // The sheet ignores a command until it has been laid out.
+  const sheet = useRef<BottomSheet>(null);
+  const [laidOut, setLaidOut] = useState(false);
+  useAnimatedReaction(
+    () => top.get() < screenHeight,
+    (showing, before) => showing !== before && scheduleOnRN(setLaidOut, showing),
+  );
+  useEffect(() => {
+    if (laidOut) sheet.current?.snapToIndex(SHEET_STOPS.indexOf(wanted));
+  }, [laidOut, wanted]);
 
   const arrive = (index: number): void => {
     const stop = SHEET_STOPS[index];
@@ -44,7 +59,8 @@ export function ListSheet({ results, activity, heights, screenHeight }: ListShee
   return (
     <RowCount value={results.rows.length}>
       <BottomSheet
-        index={SHEET_STOPS.indexOf(wanted)}
+        ref={sheet}
+        index={FIRST_INDEX}
         snapPoints={snapPoints}
         animatedPosition={top}
         animateOnMount={false}

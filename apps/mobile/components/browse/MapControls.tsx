@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
-import type { MapInsets } from '@/components/map/types';
 import { shadow, size, space } from '@/constants/theme';
 import { selectPin, useBrowse } from '@/stores/browseStore';
 import { LocateButton } from './LocateButton';
 
 /** Four buttons, and the map's credit under them. */
 const ROOM_FOR_ZOOM = 4 * (size.touch + space.sm) + space.xxxl;
+export const BUTTONS_WIDTH = size.touch + space.lg;
 
 interface MapControlsProps {
-  insets: Required<MapInsets>;
+  insets: { top: number; bottom: number };
   openHeight: number;
   onZoom: (levels: number) => void;
   onAdd: () => void;
@@ -69,7 +69,7 @@ export function MapControls({
 const styles = StyleSheet.create({
   area: {
     position: 'absolute',
-    left: space.lg + size.touch,
+    left: BUTTONS_WIDTH,
     right: space.lg,
     flexDirection: 'row',
     pointerEvents: 'box-none',

@@ -2,16 +2,28 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AwaitingContent } from '@/components/AwaitingContent';
 import { EmptyState } from '@/components/EmptyState';
+import { CATEGORY_LOOKS } from '@/constants/categories';
 import type { BrowseResults } from '@/hooks/useBrowseResults';
 import { useHasAllContent } from '@/hooks/useCityContent';
 import { clearChoice, setQuery, useBrowse } from '@/stores/browseStore';
 
-export function NoResults({ remedy, searching }: Pick<BrowseResults, 'remedy' | 'searching'>): ReactElement {
+export function NoResults({ results }: { results: BrowseResults }): ReactElement {
+  const { remedy, searching, emptyCategory } = results;
   const { t } = useTranslation();
   const query = useBrowse((state) => state.query).trim();
   const complete = useHasAllContent();
   const title = searching ? t('browse.empty.noMatch', { query }) : t('browse.empty.nothing');
 
+  if (!complete && (emptyCategory || !remedy)) return <AwaitingContent />;
+  if (emptyCategory)
+    return (
+      <EmptyState
+        icon={CATEGORY_LOOKS[emptyCategory].icon}
+        title={t('browse.empty.category', { category: t(`common.category.${emptyCategory}`) })}
+        hint={t(emptyCategory === 'shelter' ? 'browse.empty.noShelters' : 'browse.empty.unpublished')}
+        action={{ label: t('browse.empty.clear.category'), onPress: () => clearChoice('category') }}
+      />
+    );
   if (remedy)
     return (
       <EmptyState
@@ -21,7 +33,6 @@ export function NoResults({ remedy, searching }: Pick<BrowseResults, 'remedy' | 
         action={{ label: t(`browse.empty.clear.${remedy.clear}`), onPress: () => clearChoice(remedy.clear) }}
       />
     );
-  if (!complete) return <AwaitingContent />;
   if (!searching) return <EmptyState icon="map-outline" title={title} hint={t('browse.empty.unpublished')} />;
   return (
     <EmptyState

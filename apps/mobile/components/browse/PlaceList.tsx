@@ -23,7 +23,7 @@ const idOf = (place: Place): string => place.id;
 const NO_ANCHORING = { disabled: true };
 
 export function PlaceList({ results, activity, settled }: PlaceListProps): ReactElement {
-  const { rows, inCategory, remedy, searching } = results;
+  const { rows } = results;
   const list = useRef<FlashListRef<Place>>(null);
   const [loaded, setLoaded] = useState(false);
   const { choices, query, revealing, selectedId } = useBrowse();
@@ -53,8 +53,8 @@ export function PlaceList({ results, activity, settled }: PlaceListProps): React
         data={rows}
         keyExtractor={idOf}
         renderItem={({ item }) => <PlaceRow place={item} hasCoupon={couponIds.has(item.id)} />}
-        ListHeaderComponent={<ListHeader inCategory={inCategory} />}
-        ListEmptyComponent={<NoResults remedy={remedy} searching={searching} />}
+        ListHeaderComponent={<ListHeader results={results} />}
+        ListEmptyComponent={<NoResults results={results} />}
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
         onLoad={() => setLoaded(true)}

@@ -38,23 +38,23 @@ export function MapFrame(props: MapFrameProps): ReactElement {
 }
 
 function MapOfCity({ Surface, city, ref, ...props }: MapFrameProps & { city: City }): ReactElement {
-  const { top = 0, bottom = 0 } = props.insets ?? {};
+  const { top = 0, bottom = 0, right } = props.insets ?? {};
   const window = useWindowDimensions();
   const [size, setSize] = useState<{ width: number; height: number }>();
   const { width, height } = size ?? window;
   const [control] = useState(() =>
-    createCameraControl(city.start, props.initialFit ?? [], { width, height, top, bottom }),
+    createCameraControl(city.start, props.initialFit ?? [], { width, height, top, bottom, right }),
   );
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
-  const shapes = useShapes(props);
+  const shapes = useShapes(props, control.reach);
   const theme = useScheme();
   const { language } = useFormat();
   const reducedMotion = useReducedMotion();
 
   useImperativeHandle(ref, () => control, [control]);
   useLayoutEffect(
-    () => control.setViewport({ width, height, top, bottom }),
-    [control, width, height, top, bottom],
+    () => control.setViewport({ width, height, top, bottom, right }),
+    [control, width, height, top, bottom, right],
   );
   // A sheet that moves changes what is in view as much as a pan does.
   const onSettle = useLatest(status === 'ready' ? props.onSettle : undefined);
@@ -104,6 +104,7 @@ function MapOfCity({ Surface, city, ref, ...props }: MapFrameProps & { city: Cit
         />
       )}
       <MapCredit sources={city.attribution} coveredBottom={bottom} />
+      {props.controls}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { size, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 
 interface MapNoticeProps {
   top: number;
@@ -12,7 +12,7 @@ interface MapNoticeProps {
   onRetry?: () => void;
 }
 
-/** Small enough for the strip between a search bar and a sheet, and clear of the buttons on the right. */
+/** Small enough for the strip between a search bar and a sheet. */
 export function MapNotice({ top, bottom, onRetry }: MapNoticeProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -33,7 +33,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     paddingVertical: space.xs,
-    paddingLeft: space.lg,
-    paddingRight: size.touch + space.xxl,
+    paddingHorizontal: space.lg,
   },
 });

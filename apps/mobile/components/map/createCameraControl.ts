@@ -1,13 +1,24 @@
 import type { LatLng } from '@city-guide/core/geo';
-import { type Camera, cameraAround, cameraOn, viewOf, type Viewport, ZOOMS } from '@city-guide/core/map';
+import {
+  type Camera,
+  cameraAround,
+  cameraOn,
+  cameraOnPins,
+  nextReach,
+  type Reach,
+  viewOf,
+  type Viewport,
+  ZOOMS,
+} from '@city-guide/core/map';
+import { createStore } from 'zustand';
 import type { MoveCamera } from './surface';
-import type { MapCamera, MapView } from './types';
+import type { LiveValue, MapCamera, MapView } from './types';
 
 const MOVE_MS = 450;
 
 type Aim = (from: Camera, viewport: Viewport) => Camera;
 
-export interface CameraControl extends MapCamera {
+interface CameraControl extends MapCamera {
   setViewport: (viewport: Viewport) => void;
   /** With null, the renderer has gone, and moves wait for the next. */
   attach: (move: MoveCamera | null) => void;
@@ -15,6 +26,8 @@ export interface CameraControl extends MapCamera {
   rest: (camera: Camera) => boolean;
   camera: () => Camera;
   view: () => MapView;
+  /** Where pins are needed. It is ahead of a move that the app makes, and catches up when a gesture ends. */
+  reach: LiveValue<Reach>;
 }
 
 /** The camera's rules, for either renderer. Until one is attached, it remembers the last aim. */
@@ -30,9 +43,14 @@ export function createCameraControl(
   const opening = (size: Viewport): Camera => cameraAround(initialFit, size) ?? cameraOn(atStart, size);
   let camera = opening(viewport);
   let waiting: Aim | null = (_, size) => opening(size);
+  const reach = createStore(() => nextReach(null, camera, viewport));
 
+  const setCamera = (next: Camera): void => {
+    camera = next;
+    reach.setState(nextReach(reach.getState(), camera, viewport), true);
+  };
   const aimAt = (aim: Aim, durationMs = MOVE_MS): void => {
-    camera = aim(camera, viewport);
+    setCamera(aim(camera, viewport));
     if (move) move(camera, durationMs);
     else waiting = aim;
   };
@@ -44,13 +62,13 @@ export function createCameraControl(
 
   return {
     moveTo,
-    fit: (points) => {
-      if (points.length > 0) aimAt((from, size) => cameraAround(points, size) ?? from);
+    fit: (points, wanted = []) => {
+      if (points.length > 0) aimAt((from, size) => cameraOnPins(points, wanted, size) ?? from);
     },
     zoomBy: (levels) => moveTo(viewOf(camera, viewport).center, { zoom: camera.zoom + levels }),
     setViewport: (next) => {
       viewport = next;
-      if (waiting) camera = waiting(camera, viewport);
+      setCamera(waiting ? waiting(camera, viewport) : camera);
     },
     attach: (next) => {
       move = next;
@@ -61,11 +79,12 @@ export function createCameraControl(
     rest: (at) => {
       if (!move) return false;
       const before = restedAt;
-      camera = at;
+      setCamera(at);
       restedAt = JSON.stringify(at);
       return restedAt !== before;
     },
     camera: () => camera,
     view: () => viewOf(camera, viewport),
+    reach: { get: reach.getState, subscribe: reach.subscribe },
   };
 }

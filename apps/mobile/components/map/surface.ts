@@ -3,6 +3,7 @@ import {
   accuracyLayers,
   type BasemapOptions,
   type Camera,
+  CLUSTER_PROPERTIES,
   type Hit,
   lineLayers,
   type OverlayLook,
@@ -29,7 +30,11 @@ export const OVERLAYS: { id: OverlayId; layers: (look: OverlayLook) => StyleLaye
   { id: 'user', layers: userLayers },
 ];
 
-export const CLUSTERS = { maxZoom: ZOOMS.clustersBelow - 1, radius: 48 } as const;
+export const CLUSTERS = {
+  maxZoom: ZOOMS.clustersBelow - 1,
+  radius: 48,
+  properties: CLUSTER_PROPERTIES,
+} as const;
 
 export type MoveCamera = (camera: Camera, durationMs: number) => void;
 

@@ -1,6 +1,6 @@
 import type { Bounds, LatLng, Position } from '@city-guide/core/geo';
 import type { Category, TransportGuide } from '@city-guide/core/wire';
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export type PinIcon = Category | TransportGuide['mode'] | 'myspot' | 'destination';
@@ -34,11 +34,13 @@ export interface MapView {
 export interface MapInsets {
   top?: number;
   bottom?: number;
+  right?: number;
 }
 
 /** Calls made before the map has loaded take effect once it has. */
 export interface MapCamera {
-  fit: (points: readonly LatLng[]) => void;
+  /** Also takes in the `wanted` points, from the first, for as long as pins stay out of clusters. */
+  fit: (points: readonly LatLng[], wanted?: readonly LatLng[]) => void;
   moveTo: (center: LatLng, options?: { zoom?: number; bearing?: number; durationMs?: number }) => void;
   zoomBy: (levels: number) => void;
 }
@@ -78,5 +80,7 @@ export interface CityMapProps {
   onUserMove?: () => void;
   /** The map came to rest, whoever moved it. */
   onSettle?: (view: MapView) => void;
+  /** Drawn over the map, and gone when there is no map to control. */
+  controls?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }

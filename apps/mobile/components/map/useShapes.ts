@@ -1,6 +1,7 @@
+import { MOST_PINS, type Reach } from '@city-guide/core/map';
 import { useEffect, useMemo, useState } from 'react';
 import { useLocation } from '@/stores/locationStore';
-import { lineShapes, pinShapes, userShapes } from './shapes';
+import { lineShapes, pinShapes, selectionShapes, userShapes } from './shapes';
 import type { Shapes } from './surface';
 import type { CityMapProps, LiveValue, MapLine, UserMarker } from './types';
 
@@ -23,8 +24,11 @@ function useLive<Value>(live: LiveValue<Value>): Value {
 }
 
 /** Each source keeps its identity until its own data changes, so a fix does not send the pins again. */
-export function useShapes(props: CityMapProps): Shapes {
-  const { pins = NONE, lines = NONE, selectedPinId } = props;
+export function useShapes(props: CityMapProps, liveReach: LiveValue<Reach>): Shapes {
+  const { pins = NONE, lines = NONE, selectedPinId, clustered = false } = props;
+  const reach = useLive(liveReach);
+  // A few pins go whole, so that a pan never sends them again.
+  const limit = pins.length > MOST_PINS ? reach : null;
   const user = useLive(props.user ?? STORED_POSITION);
   const liveLines = useLive(props.liveLines ?? NO_LINES);
   const userShape = useMemo(() => userShapes(user), [user]);
@@ -32,8 +36,8 @@ export function useShapes(props: CityMapProps): Shapes {
     accuracy: userShape,
     lines: useMemo(() => lineShapes(lines), [lines]),
     liveLines: useMemo(() => lineShapes(liveLines), [liveLines]),
-    pins: useMemo(() => pinShapes(pins), [pins]),
-    selection: useMemo(() => pinShapes(pins.filter(({ id }) => id === selectedPinId)), [pins, selectedPinId]),
+    pins: useMemo(() => pinShapes(pins, limit, clustered), [pins, limit, clustered]),
+    selection: useMemo(() => selectionShapes(pins, selectedPinId), [pins, selectedPinId]),
     user: userShape,
   };
 }

@@ -6,6 +6,7 @@ import {
   type BasemapOptions,
   basemapStyle,
   basemapUrls,
+  CLUSTER_PROPERTIES,
   lineLayers,
   MAP_FONT,
   MAP_PALETTES,
@@ -43,7 +44,11 @@ describe('basemapStyle', () => {
         ...basemap,
         sources: {
           ...basemap.sources,
-          shapes: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
+          shapes: {
+            type: 'geojson',
+            clusterProperties: CLUSTER_PROPERTIES,
+            data: { type: 'FeatureCollection', features: [] },
+          },
         },
         layers: [...basemap.layers, ...overlays.map((layer) => ({ ...layer, source: 'shapes' }))],
       };

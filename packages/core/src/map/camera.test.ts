@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { bearingDeg, distanceM, isWithin, offsetBy } from '../geo';
-import { cameraAround, cameraOn, pointsPerMetre, readTap, viewOf, ZOOMS } from '.';
+import { cameraAround, cameraOn, cameraOnPins, PIN_RADIUS, pointsPerMetre, readTap, viewOf, ZOOMS } from '.';
 
 const HERE = { lat: 35, lng: 135 };
 const UNDER_A_SHEET = { width: 390, height: 800, top: 100, bottom: 400 };
@@ -12,6 +12,7 @@ const viewports = fc.record({
   height: fc.integer({ min: 160, max: 900 }),
   top: fc.nat(200),
   bottom: fc.nat(900),
+  right: fc.nat(60),
 });
 
 describe('the camera', () => {
@@ -31,6 +32,20 @@ describe('the camera', () => {
     expect(distanceM(camera.center, HERE) * pointsPerMetre(HERE.lat, 16)).toBeCloseTo(150, 0);
     expect(bearingDeg(camera.center, HERE) % 360).toBeCloseTo(bearing, 1);
     expect(distanceM(viewOf(camera, UNDER_A_SHEET).center, HERE)).toBeLessThan(0.01);
+  });
+
+  it('keeps points clear of the buttons on the right', () => {
+    const east = offsetBy(HERE, 2000, 0);
+    const { center, zoom } = cameraAround([HERE, east], { ...UNDER_A_SHEET, right: 60 })!;
+    const fromCentre = distanceM({ ...center, lat: east.lat }, east) * pointsPerMetre(east.lat, zoom);
+    expect(390 / 2 - fromCentre).toBeGreaterThan(60 + PIN_RADIUS);
+  });
+
+  it('gives up wanted points, but no needed one, to keep pins out of clusters', () => {
+    const [near, far] = [offsetBy(HERE, 0, 800), offsetBy(HERE, 0, 6000)];
+    const around = (...points: (typeof HERE)[]) => cameraAround(points, UNDER_A_SHEET);
+    expect(cameraOnPins([HERE], [near, far], UNDER_A_SHEET)).toEqual(around(HERE, near));
+    expect(cameraOnPins([HERE, far], [near], UNDER_A_SHEET)).toEqual(around(HERE, far));
   });
 
   it('has nothing to frame when there are no points', () => {

@@ -13,6 +13,8 @@ export interface Viewport {
   height: number;
   top: number;
   bottom: number;
+  /** The width of a column of buttons, which fitted points keep clear of. */
+  right?: number;
 }
 
 export const ZOOMS = { min: 8, clustersBelow: 13, start: 15, closestFit: 16.5, max: 19 } as const;
@@ -66,12 +68,27 @@ export function cameraAround(points: readonly LatLng[], viewport: Viewport): Cam
   const [right, top] = toWorld({ lng: bounds[2], lat: bounds[3] });
   const zoomFor = (room: number, span: number): number =>
     Math.log2(Math.max(room - 2 * FIT_MARGIN, room / 2) / (span * WORLD_POINTS));
+  const buttons = Math.max(0, (viewport.right ?? 0) - FIT_MARGIN / 2);
   const zoom = Math.min(
     ZOOMS.closestFit,
-    zoomFor(viewport.width, right - left),
+    zoomFor(viewport.width - buttons, right - left),
     zoomFor(openPart(viewport).height, bottom - top),
   );
-  return cameraOn({ center: fromWorld((left + right) / 2, (top + bottom) / 2), zoom, bearing: 0 }, viewport);
+  const x = (left + right + buttons / (WORLD_POINTS * 2 ** clampZoom(zoom))) / 2;
+  return cameraOn({ center: fromWorld(x, (top + bottom) / 2), zoom, bearing: 0 }, viewport);
+}
+
+/** Shows the `needed` points, and as many of the `wanted` as it can before pins would gather into clusters. */
+export function cameraOnPins(
+  needed: readonly LatLng[],
+  wanted: readonly LatLng[],
+  viewport: Viewport,
+): Camera | null {
+  for (let count = wanted.length; count > 0; count--) {
+    const camera = cameraAround([...needed, ...wanted.slice(0, count)], viewport)!;
+    if (camera.zoom >= ZOOMS.clustersBelow) return camera;
+  }
+  return cameraAround(needed, viewport);
 }
 
 /** What the camera shows where the map is not covered. */

@@ -3,6 +3,7 @@ export * from './camera';
 export { CITY_SOURCE, type StyleLayer } from './layer';
 export * from './palette';
 export * from './pinLayers';
+export * from './pinsInView';
 export * from './tap';
 export * from './text';
 export * from './tileSchema';

@@ -7,13 +7,15 @@ export const PIN_RADIUS = 12;
 export const PIN_BORDER = 2;
 export const SELECTED_SCALE = 1.4;
 const NAME_SIZE = 12;
-const NAMES_FROM_ZOOM = 15;
 
 export interface OverlayLook {
   colors: MapPalette;
   /** A font that the style underneath has glyphs for. */
   font: string[];
 }
+
+/** From which zoom a name shows. A `late` one leaves its room to the neighbours' icons for longer. */
+export type Naming = 'always' | 'usual' | 'late';
 
 export interface PinProperties {
   id: string;
@@ -25,9 +27,26 @@ export interface PinProperties {
   glyph?: string;
   number?: string;
   label?: string;
+  named: Naming;
 }
 
-const IS_CLUSTER: Expression = ['has', 'point_count'];
+/** A point that is drawn as a cluster, because it stands for `more` pins than itself. */
+export interface CrowdProperties {
+  more: number;
+}
+
+const MORE: Expression = ['coalesce', ['get', 'more'], 0];
+export const CLUSTER_PROPERTIES = { more: [['+', ['accumulated'], ['get', 'more']], MORE] };
+const IS_CLUSTER: Expression = ['any', ['has', 'point_count'], ['has', 'more']];
+const CLUSTER_SIZE: Expression = ['+', ['coalesce', ['get', 'point_count'], 1], MORE];
+const nameIf = (...namings: Naming[]): Expression => [
+  'match',
+  ['get', 'named'],
+  namings,
+  ['get', 'label'],
+  '',
+];
+const CROWDED_NAME: Expression = ['step', ['zoom'], '', 15, nameIf('usual'), 17, nameIf('usual', 'late')];
 const IS_DISC: Expression = ['any', ['has', 'glyph'], ['has', 'number']];
 
 function marks(prefix: string, { colors, font }: OverlayLook, selected: boolean): StyleLayer[] {
@@ -41,7 +60,7 @@ function marks(prefix: string, { colors, font }: OverlayLook, selected: boolean)
   });
   const ink = { 'text-color': colors.pinText, 'text-halo-color': colors.halo, 'text-halo-width': 1.6 };
   const name = {
-    'text-field': selected ? ['get', 'label'] : ['step', ['zoom'], '', NAMES_FROM_ZOOM, ['get', 'label']],
+    'text-field': selected ? ['get', 'label'] : CROWDED_NAME,
     'text-font': font,
     'text-size': NAME_SIZE,
     'text-max-width': 9,
@@ -52,9 +71,9 @@ function marks(prefix: string, { colors, font }: OverlayLook, selected: boolean)
   };
   return [
     {
-      id: `${prefix}-disc-name`,
+      id: `${prefix}-name`,
       type: 'symbol',
-      filter: IS_DISC,
+      filter: [...IS_DISC, ['==', ['get', 'named'], 'always']],
       layout: { ...name, 'text-field': ['get', 'label'] },
       paint: ink,
     },
@@ -70,7 +89,7 @@ function marks(prefix: string, { colors, font }: OverlayLook, selected: boolean)
         'circle-stroke-width': PIN_BORDER * scale,
       },
     },
-    // The name is part of the pin's own symbol, so it never stands beside a neighbour that took the pin's room.
+    // In a crowd the name is part of the pin's own symbol, so it never stands beside a neighbour.
     {
       id: `${prefix}-image`,
       type: 'symbol',
@@ -119,7 +138,7 @@ export function pinLayers(look: OverlayLook): StyleLayer[] {
       filter: IS_CLUSTER,
       paint: {
         ...edge,
-        'circle-radius': ['step', ['get', 'point_count'], 15, 10, 18, 100, 22],
+        'circle-radius': ['step', CLUSTER_SIZE, 15, 10, 18, 100, 22],
         'circle-color': colors.cluster,
         'circle-stroke-width': PIN_BORDER,
       },
@@ -129,7 +148,7 @@ export function pinLayers(look: OverlayLook): StyleLayer[] {
       type: 'symbol',
       filter: IS_CLUSTER,
       layout: {
-        'text-field': ['to-string', ['get', 'point_count']],
+        'text-field': ['to-string', CLUSTER_SIZE],
         'text-font': font,
         'text-size': 13,
         'text-allow-overlap': true,

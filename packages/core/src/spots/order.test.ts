@@ -3,7 +3,8 @@ import { expect, test, vi } from 'vitest';
 import { mySpotNamed, spotNamed } from '../../test/spots';
 import { distanceM, offsetBy } from '../geo';
 import type { Language } from '../text';
-import { inPinOrder, nearest, nextOrigin, orderByName, type Place, pointsToFrame } from '.';
+import type { City } from '../wire';
+import { frameParking, frameRows, inPinOrder, nearest, nextOrigin, orderByName, type Place } from '.';
 
 const HERE = { lat: 35, lng: 135 };
 const sorted = (places: Place[], language: Language) =>
@@ -73,10 +74,24 @@ test('the origin ignores jitter, waits while the list is in use, and goes with t
   expect(nextOrigin(HERE, null, true)).toBeNull();
 });
 
+const CITY = { bounds: [134, 34, 136, 36], start: offsetBy(HERE, 2900, 0) } as City;
+const ELSEWHERE = { lat: 0, lng: 0 };
+
 test('the camera frames a user in town with the first rows, and otherwise all the rows', () => {
-  const rows = Array.from({ length: 30 }, (_, n) => offsetBy(HERE, n * 100, 0));
-  expect(pointsToFrame(rows, HERE, [134, 34, 136, 36])).toEqual([HERE, ...rows.slice(0, 6)]);
-  expect(pointsToFrame(rows, { lat: 0, lng: 0 }, [134, 34, 136, 36])).toBe(rows);
+  const rows = Array.from({ length: 30 }, (_, n) => spotNamed(`${n}`, offsetBy(HERE, n * 100, 0)));
+  expect(frameRows(rows, HERE, CITY)).toEqual([[HERE, rows[0]], rows.slice(1, 6)]);
+  expect(frameRows(rows, ELSEWHERE, CITY)).toEqual([rows, []]);
+});
+
+test('parking is framed on the car park and the shop nearest the user, or else the city’s start', () => {
+  const rows = Array.from({ length: 30 }, (_, n) =>
+    spotNamed(`${n}`, { ...offsetBy(HERE, n * 100, 0), category: n < 10 ? 'parking' : 'issuing_shop' }),
+  );
+  expect(frameParking(rows, HERE, CITY)).toEqual([
+    [rows[0], rows[10]],
+    [HERE, rows[1], rows[2], rows[11], rows[12]],
+  ]);
+  expect(frameParking(rows, ELSEWHERE, CITY)[0]).toEqual([rows[9], rows[29]]);
 });
 
 test('own spots and sights have the first claim on room, and car parks and shops take turns', () => {

@@ -1,12 +1,32 @@
-import { type Bounds, isWithin, type LatLng } from '../geo';
-import type { Category } from '../wire';
-import { isSpot, type Place } from './place';
+import { isWithin, type LatLng } from '../geo';
+import type { Category, City } from '../wire';
+import { nearest } from './order';
+import { isSpot, type ParkingRole, parkingRole, type Place } from './place';
 
 const MOST_FRAMED = 6;
 
-/** What the camera shows for a list: its first rows with the user, if they are in town, or else all of it. */
-export function pointsToFrame(rows: readonly LatLng[], user: LatLng | null, city: Bounds): readonly LatLng[] {
-  return rows.length > 0 && user && isWithin(user, city) ? [user, ...rows.slice(0, MOST_FRAMED)] : rows;
+/** What the camera must show, and what it adds while there is room. */
+export type Framing = [needed: readonly LatLng[], wanted: readonly LatLng[]];
+
+/** A list's first rows with the user, if they are in town, or else all of it. */
+export function frameRows(rows: readonly Place[], user: LatLng | null, city: City): Framing {
+  if (!user || !isWithin(user, city.bounds)) return [rows, []];
+  return [[user, ...rows.slice(0, 1)], rows.slice(1, MOST_FRAMED)];
+}
+
+/** The nearest car parks and the nearest shops, close enough for both to keep their shapes. */
+export function frameParking(rows: readonly Place[], user: LatLng | null, city: City): Framing {
+  const inTown = user && isWithin(user, city.bounds) ? [user] : [];
+  const ofRole = (role: ParkingRole): Place[] =>
+    nearest(
+      rows.filter((row) => parkingRole(row) === role),
+      inTown[0] ?? city.start,
+      MOST_FRAMED / 2,
+    );
+  const [carParks, shops] = [ofRole('parking'), ofRole('issuing_shop')];
+  const first = [...carParks.slice(0, 1), ...shops.slice(0, 1)];
+  if (first.length === 0) return frameRows(rows, user, city);
+  return [first, [...inTown, ...carParks.slice(1), ...shops.slice(1)]];
 }
 
 const PIN_RANKS: Record<Category, number> = {

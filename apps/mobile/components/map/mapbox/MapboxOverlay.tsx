@@ -56,6 +56,7 @@ export const MapboxOverlay = memo(function MapboxOverlay({
       cluster={clustered}
       clusterMaxZoomLevel={CLUSTERS.maxZoom}
       clusterRadius={CLUSTERS.radius}
+      clusterProperties={clustered ? CLUSTERS.properties : undefined}
       hitbox={HITBOX}
       onPress={onPress}
     >

@@ -9,7 +9,12 @@ import type { MapKit } from './loadMapLibre';
 export function styleOf({ city, theme, language, shapes, clustered }: SurfaceProps): StyleSpecification {
   const basemap = basemapStyle({ city, theme, language, ...basemapUrls(`${API_URL}/map`) });
   const look = { colors: MAP_PALETTES[theme], font: [MAP_FONT] };
-  const clusters = { cluster: clustered, clusterMaxZoom: CLUSTERS.maxZoom, clusterRadius: CLUSTERS.radius };
+  const clusters = {
+    cluster: clustered,
+    clusterMaxZoom: CLUSTERS.maxZoom,
+    clusterRadius: CLUSTERS.radius,
+    clusterProperties: CLUSTERS.properties,
+  };
   const sources = OVERLAYS.map(({ id }) => [
     id,
     { type: 'geojson', data: shapes[id], ...(id === 'pins' && clusters) },
