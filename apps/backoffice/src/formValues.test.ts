@@ -29,6 +29,10 @@ it('puts each error on its field', () => {
     name: 'rules.required',
     entrance: { lng: 'rules.required' },
   });
+  expect(findErrors('notices', { type: 'coupon' })).toMatchObject({
+    title: 'rules.required',
+    couponCode: 'rules.required',
+  });
   const dates = { eventStart: '2030-04-02T00:00:00Z', eventEnd: '2030-04-01T00:00:00Z' };
   expect(findErrors('spots', { ...SHOP, ...dates })).toEqual({ eventEnd: 'rules.order' });
 });

@@ -38,7 +38,7 @@ function GuideList(): ReactElement {
     <ContentList>
       <DataTable.Col source="name" label="fields.title" field={NameLink} />
       <DataTable.Col source="category" label="fields.mode">
-        <SelectField source="mode" choices={MODES} />
+        <SelectField source="mode" choices={MODES} noWrap />
       </DataTable.Col>
       <DataTable.Col source="updatedAt" label="fields.updatedAt" sx={WIDE_ONLY} field={CityTime} />
     </ContentList>

@@ -63,7 +63,7 @@ function NoticeList(): ReactElement {
     <ContentList filter={filter} sort={{ field: 'startsAt', order: 'DESC' }}>
       <DataTable.Col source="name" label="fields.title" field={NameLink} />
       <DataTable.Col source="category" label="fields.type">
-        <SelectField source="type" choices={TYPES} />
+        <SelectField source="type" choices={TYPES} noWrap />
       </DataTable.Col>
       <DataTable.Col source="startsAt" label="fields.publishAt" sx={WIDE_ONLY}>
         <CityTime source="publishAt" />

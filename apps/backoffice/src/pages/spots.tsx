@@ -89,7 +89,7 @@ function SpotList(): ReactElement {
     <ContentList filter={filter} actions={<ExportButton />}>
       <DataTable.Col source="name" label="fields.name" field={NameLink} />
       <DataTable.Col source="category" label="fields.category">
-        <SelectField source="category" choices={CATEGORY_CHOICES} />
+        <SelectField source="category" choices={CATEGORY_CHOICES} noWrap />
       </DataTable.Col>
       <DataTable.Col source="address" label="fields.address" disableSort sx={WIDE_ONLY} />
       <DataTable.Col source="updatedAt" label="fields.updatedAt" sx={WIDE_ONLY} field={CityTime} />

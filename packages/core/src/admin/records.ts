@@ -32,7 +32,11 @@ export const editSchemas = {
   notices: noticeSchema
     .omit({ id: true })
     .extend(editable)
-    .refine((notice) => notice.type !== 'coupon' || !!notice.couponCode?.trim(), needed('couponCode'))
+    .refine((notice) => notice.type !== 'coupon' || !!notice.couponCode?.trim(), {
+      ...needed('couponCode'),
+      // Also while other fields are wrong, so that a form shows all of its errors at once.
+      when: ({ value }) => noticeSchema.pick({ type: true, couponCode: true }).safeParse(value).success,
+    })
     .refine((notice) => inOrder(notice.publishAt, notice.expireAt), endsTooEarly('expireAt'))
     .refine((notice) => inOrder(notice.couponValidFrom, notice.couponValidTo), endsTooEarly('couponValidTo')),
   transportGuides: transportGuideSchema.omit(serverSet).extend(editable),
