@@ -1,6 +1,8 @@
 import { toIso } from '@city-guide/core/time';
 import * as z from 'zod';
+import { hideInReports } from '@/utils/scrubReport';
 import { now } from './clockStore';
+import { useContent } from './contentStore';
 import { createDocument } from './createDocument';
 
 export const readMarks = createDocument(
@@ -19,7 +21,10 @@ export async function markRead(noticeIds: string[]): Promise<void> {
   });
 }
 
+const couponCodes = (): string[] =>
+  useContent.getState().content?.notices.flatMap(({ couponCode }) => couponCode || []) ?? [];
+
 export function startNotices(): () => void {
   void readMarks.load();
-  return () => undefined;
+  return hideInReports(couponCodes);
 }

@@ -1,4 +1,4 @@
-import { captureException, init } from '@sentry/react-native';
+import { captureException, init, setTag } from '@sentry/react-native';
 import { APP_VERSION } from '@/constants/config';
 import { scrubReport, scrubText } from './scrubReport';
 
@@ -7,8 +7,6 @@ export function startCrashReports(dsn: string | undefined): void {
   if (!dsn) return;
   init({
     dsn,
-    // On a phone Sentry names the release itself, as the uploaded source maps expect.
-    initialScope: { tags: { appVersion: APP_VERSION } },
     sendDefaultPii: false,
     // Breadcrumbs hold request addresses and tapped labels, and a native crash's never pass `beforeSend`.
     maxBreadcrumbs: 0,
@@ -16,6 +14,8 @@ export function startCrashReports(dsn: string | undefined): void {
     enableAutoSessionTracking: false,
     beforeSend: scrubReport,
   });
+  // Not `release`, which Sentry names itself as the source maps expect, nor `initialScope`, which native crashes miss.
+  setTag('appVersion', APP_VERSION);
 }
 
 /** Notes a failure that the user cannot act on. Keep positions, tokens and codes out of the message. */

@@ -10,14 +10,26 @@ const PRIVATE = [
   // A token, or an id.
   /[\w-]{32,}/g,
   // A latitude or a longitude.
-  /-?\b\d{1,3}\.\d{3,}/g,
+  /-?\d{1,3}\.\d{3,}/g,
   /[^\s@]{1,64}@\S+/g,
   // The value of a field that holds a secret.
   /(code|password|token)["']?\s*[:=]\s*("[^"]*"|\S+)/gi,
 ];
 
-export const scrubText = (text: string): string =>
-  PRIVATE.reduce((scrubbed, pattern) => scrubbed.replace(pattern, HIDDEN), text);
+/** Texts that no pattern can tell from a word. */
+const listers = new Set<() => string[]>();
+
+/** Hides whatever `list` returns at the time of a report, until the returned function is called. */
+export function hideInReports(list: () => string[]): () => void {
+  listers.add(list);
+  return () => void listers.delete(list);
+}
+
+export function scrubText(text: string): string {
+  // Longest first, since one may be the start of another.
+  const listed = [...listers].flatMap((list) => list()).sort((a, b) => b.length - a.length);
+  return [...listed, ...PRIVATE].reduce<string>((rest, secret) => rest.replaceAll(secret, HIDDEN), text);
+}
 
 /** Leaves what failed, where in the code, and on which version and device. */
 export function scrubReport(report: ErrorEvent): ErrorEvent {
