@@ -4,6 +4,7 @@ import { announceNewNotices } from './announcer';
 import { syncContent, useContent } from './contentStore';
 import { loadPreferences } from './createPreferences';
 import { reviewReminders } from './reminderStore';
+import { loadSession } from './sessionStore';
 import { applyLanguage, useSettings } from './settingsStore';
 
 const TASK = 'check-notices';
@@ -11,7 +12,7 @@ const INTERVAL_MINUTES = 60;
 
 // At module scope, since the system may run it in a process that renders nothing.
 defineTask(TASK, async () => {
-  await loadPreferences();
+  await Promise.all([loadPreferences(), loadSession()]);
   if (!useSettings.getState().notifications) return BackgroundTaskResult.Success;
   applyLanguage();
   await syncContent();

@@ -39,8 +39,12 @@ export async function optOut(): Promise<void> {
 }
 
 async function checkPermission(): Promise<void> {
-  if (useSettings.getState().notifications || usePush.getState().blocked)
-    usePush.setState({ blocked: !(await notifier.isAllowed()) });
+  const { notifications } = useSettings.getState();
+  if (!notifications && !usePush.getState().blocked) return;
+  const allowed = await notifier.isAllowed();
+  // Someone who was sent to the device's settings has already turned the switch on once.
+  if (allowed && !notifications) await optIn();
+  else usePush.setState({ blocked: !allowed });
 }
 
 /** Opens the notice of the latest tap, if the screens are there. Navigation calls it again once they are. */

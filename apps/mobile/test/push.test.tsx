@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { openURL, openSettings } from 'expo-linking';
 import { gateway } from '@/stores/localGateway';
-import { comeBack, launchApp, openTab, restartApp, setOnline, tap, wait } from './app';
+import { receiveRedemptions } from '@/stores/redemptionStore';
+import { comeBack, launchApp, openLink, openTab, restartApp, setOnline, tap, wait } from './app';
 import { device, listeners } from './device';
 import { aNotice, inHours } from './fixtures';
 import { definedTasks, type Delivered, responders, tray } from './setup/fakeNotifications';
@@ -46,6 +47,14 @@ async function tapNotification(notification: Delivered) {
 async function playScript(script: ScriptedPush[]) {
   Object.assign(gateway, scriptedGateway(script));
   await launchOptedIn();
+}
+
+/** In a new process, which has no screens. */
+async function runBackgroundTask() {
+  screen.unmount();
+  resetStores();
+  const [name] = tray.registeredTasks;
+  await definedTasks.get(name)!();
 }
 
 beforeEach(() => {
@@ -134,17 +143,14 @@ test('the background task announces in a process with no screens, in the languag
   device.language = 'ja';
   await launchApp('settings');
   await turn('お知らせの通知', true);
-  screen.unmount();
-  resetStores();
   server.publish({ notices: [aNotice('Market')] });
-  const [name] = tray.registeredTasks;
-  await definedTasks.get(name)!();
+  await runBackgroundTask();
   expect(bodies()).toEqual(['Market（日本語）']);
   await launchApp();
   expect(bodies()).toHaveLength(1);
 });
 
-test('a refused permission leaves the switch off and leads to the settings of the device', async () => {
+test('a refused permission leads to the settings of the device, and allowing it there is enough', async () => {
   tray.answer = false;
   await launchOptedIn();
   expect(screen.getByRole('switch', { name: 'Notifications' })).not.toBeChecked();
@@ -153,6 +159,9 @@ test('a refused permission leaves the switch off and leads to the settings of th
   tray.allowed = true;
   await comeBack();
   expect(screen.queryByText(/turned off/)).toBeNull();
+  expect(screen.getByRole('switch', { name: 'Notifications' })).toBeChecked();
+  await publish(aNotice('New'));
+  expect(bodies()).toEqual(['New']);
 });
 
 test('a reminder outlasts a restart, follows its coupon, and leaves with it', async () => {
@@ -174,6 +183,18 @@ test('a reminder outlasts a restart, follows its coupon, and leaves with it', as
   server.withdraw('notices', 'Tea');
   await comeBack();
   expect(tray.scheduled.size).toBe(0);
+});
+
+test("the background task keeps an account's reminder for a coupon that another account used elsewhere", async () => {
+  server.publish({ notices: [COUPON] });
+  device.secrets.set('session', JSON.stringify({ ownerId: 'ben', token: null, email: null }));
+  await launchOptedIn();
+  const elsewhere = { id: '3f0e1c52-7a4b-4c1d-9e2f-5b6a7c8d9e0f', noticeId: 'Tea', deviceId: 'tablet' };
+  await act(() => receiveRedemptions('ann', [{ ...elsewhere, redeemedAt: inHours(-1), status: 'accepted' }]));
+  await openLink('notices/Tea');
+  await turn(REMIND, true);
+  await runBackgroundTask();
+  expect(tray.scheduled.size).toBe(1);
 });
 
 test('using a one-time coupon cancels its reminder', async () => {
