@@ -30,7 +30,7 @@ test.describe('on a phone in another time zone', () => {
 
     const clock = page.getByRole('timer');
     await expect(clock).not.toHaveText(await clock.innerText());
-    const bandStyle = () => page.getByTestId('moving-band').getAttribute('style');
+    const bandStyle = () => page.getByTestId('moving-band').first().getAttribute('style');
     await expect.poll(bandStyle).not.toBe(await bandStyle());
     await expectAccessible(page);
 

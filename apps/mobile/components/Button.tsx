@@ -10,6 +10,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 const KINDS = {
   primary: { fill: 'accentFill', ink: 'onFill' },
   secondary: { fill: 'subtle', ink: 'text' },
+  quiet: { fill: 'subtle', ink: 'textSecondary' },
   tinted: { fill: 'accentTint', ink: 'accentText' },
   danger: { fill: 'dangerFill', ink: 'onFill' },
   plain: { fill: null, ink: 'accentText' },

@@ -21,7 +21,7 @@ export function FormattedText({ children }: { children: string }): ReactElement 
         url={attributes.src}
         label={content}
         icon="image-outline"
-        fit="contain"
+        uncropped
         style={styles.image}
       />
     ),

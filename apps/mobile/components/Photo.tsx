@@ -14,7 +14,8 @@ interface PhotoProps {
   iconSize?: number;
   /** Leave it out where the text beside the photo says it all. */
   label?: string;
-  fit?: 'cover' | 'contain';
+  /** Takes the picture's own shape once it is known, in place of cropping it to the style's. */
+  uncropped?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
@@ -24,28 +25,32 @@ export function Photo({
   tint,
   iconSize = 24,
   label = '',
-  fit = 'cover',
+  uncropped,
   style,
 }: PhotoProps): ReactElement {
   const colors = useColors();
   const dark = useScheme() === 'dark';
   const [brokenUrl, setBrokenUrl] = useState<string>();
+  const [aspectRatio, setAspectRatio] = useState<number>();
   return (
     <View
       style={[
         styles.frame,
         { backgroundColor: tint ? `${tint}${dark ? '55' : '1A'}` : colors.subtle },
         style,
+        aspectRatio !== undefined && { aspectRatio },
       ]}
     >
-      <Icon name={icon} size={iconSize} tint={dark ? colors.text : tint} />
+      {aspectRatio === undefined && <Icon name={icon} size={iconSize} tint={dark ? colors.text : tint} />}
       {url !== undefined && url !== brokenUrl && (
         <Image
           source={{ uri: toAbsoluteUrl(url) }}
           recyclingKey={url}
           accessibilityLabel={label}
           accessible={label !== ''}
-          contentFit={fit}
+          onLoad={
+            uncropped ? ({ source }) => setAspectRatio(source.width / source.height || undefined) : undefined
+          }
           cachePolicy="memory-disk"
           onError={() => setBrokenUrl(url)}
           style={StyleSheet.absoluteFill}

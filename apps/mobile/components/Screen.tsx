@@ -14,10 +14,18 @@ interface ScreenProps extends HeaderProps {
   layout?: 'cards' | 'detail' | 'fill';
   /** Fixed at the bottom, above the keyboard and the home bar. Its children sit side by side. */
   footer?: ReactNode;
+  /** Leaves out the offline bar, on a screen where it would only raise doubts. */
+  worksOffline?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ layout = 'cards', footer, children, ...header }: ScreenProps): ReactElement {
+export function Screen({
+  layout = 'cards',
+  footer,
+  worksOffline,
+  children,
+  ...header
+}: ScreenProps): ReactElement {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const homeBar = header.tab ? 0 : bottom;
@@ -27,7 +35,7 @@ export function Screen({ layout = 'cards', footer, children, ...header }: Screen
       style={[styles.fill, { backgroundColor: layout === 'cards' ? colors.page : colors.card }]}
     >
       <Header {...header} />
-      <OfflineBar />
+      {!worksOffline && <OfflineBar />}
       {layout === 'fill' ? (
         <View style={[styles.fill, !footer && { paddingBottom: homeBar }]}>{children}</View>
       ) : (

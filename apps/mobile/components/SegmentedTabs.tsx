@@ -32,7 +32,12 @@ export function SegmentedTabs<Value extends string>({
             onPress={() => onChange(tab.value)}
             style={[styles.tab, selected && { borderBottomColor: colors.accent }]}
           >
-            <Text center bold={selected} color={selected ? 'text' : 'textSecondary'}>
+            <Text
+              center
+              maxFontSizeMultiplier={1.3}
+              bold={selected}
+              color={selected ? 'text' : 'textSecondary'}
+            >
               {tab.label}
             </Text>
           </Touchable>

@@ -57,7 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               bold={selected}
               color={selected ? 'accentText' : 'textSecondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.15}
             >
               {label}
             </Text>

@@ -20,7 +20,7 @@ export function Touchable({ onPress, style, disabled, ...props }: TouchableProps
       {...props}
       disabled={disabled}
       onPress={press}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
     />
   );
 }

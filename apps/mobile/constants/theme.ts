@@ -67,6 +67,8 @@ export const shadow = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.12)' } as const;
 export const FONTS = { regular: 'NotoSansJP_400Regular', bold: 'NotoSansJP_700Bold' } as const;
 
 export const typeScale = {
+  /** Only for the clock that a clerk checks across a counter. */
+  clock: { fontSize: 48, lineHeight: 56 },
   /** Only for what is read at arm's length: a coupon's code, the distance to a turn. */
   figure: { fontSize: 34, lineHeight: 44 },
   display: { fontSize: 24, lineHeight: 34 },

@@ -1,4 +1,4 @@
-import { hasExpired } from '@city-guide/core/coupons';
+import { hasEnded } from '@city-guide/core/coupons';
 import { MINUTE_MS } from '@city-guide/core/time';
 import type { Notice } from '@city-guide/core/wire';
 import { readMarks } from '@/stores/noticeStore';
@@ -7,12 +7,12 @@ import { useNow } from './useNow';
 
 export interface NoticeEntry {
   notice: Notice;
-  expired: boolean;
-  /** An expired notice asks for no attention. */
+  ended: boolean;
+  /** A notice that has ended asks for no attention. */
   unread: boolean;
 }
 
-/** Newest first, with the expired ones after the rest. */
+/** Newest first, with those that have ended after the rest. */
 export function useNotices(): NoticeEntry[] {
   const notices = useContentList('notices');
   const time = useNow(MINUTE_MS);
@@ -20,12 +20,11 @@ export function useNotices(): NoticeEntry[] {
   const read = new Set(marks.map(({ noticeId }) => noticeId));
   return notices
     .map((notice) => {
-      const expired = hasExpired(notice, time);
-      return { notice, expired, unread: status === 'ready' && !expired && !read.has(notice.id) };
+      const ended = hasEnded(notice, time);
+      return { notice, ended, unread: status === 'ready' && !ended && !read.has(notice.id) };
     })
     .sort(
       (a, b) =>
-        Number(a.expired) - Number(b.expired) ||
-        Date.parse(b.notice.publishAt) - Date.parse(a.notice.publishAt),
+        Number(a.ended) - Number(b.ended) || Date.parse(b.notice.publishAt) - Date.parse(a.notice.publishAt),
     );
 }

@@ -11,7 +11,7 @@ export const settings = defineTexts(
       open: '開く',
     },
     reminder: { label: '終了前に通知する', at: '{{time}} に通知', title: 'クーポンは {{time}} まで' },
-    language: '言語',
+    language: '言語 / Language',
     theme: 'テーマ',
     choices: { system: '端末に合わせる', light: 'ライト', dark: 'ダーク', ja: '日本語', en: 'English' },
     cache: {

@@ -10,7 +10,7 @@ const useServerClock = createPreferences(
 /** When `lastServerTime` was learned or loaded, on a timer that the user cannot set. */
 const useSince = create(() => ({ uptimeMs: performance.now() }));
 
-/** The time by the server's clock, as far as we know it. Setting the phone back does not set this back. */
+/** The time by the server's clock, as far as we know it. It is never earlier than the server's last answer. */
 export function now(): number {
   const { offsetMs, lastServerTime } = useServerClock.getState();
   const earliest = lastServerTime + Math.floor(performance.now() - useSince.getState().uptimeMs);

@@ -1,4 +1,4 @@
-import { couponStanding, couponWindow } from '@city-guide/core/coupons';
+import { couponStanding, couponWindow, isStillGood } from '@city-guide/core/coupons';
 import { formatInCity } from '@city-guide/core/format';
 import { reminderTime } from '@city-guide/core/push';
 import { inLanguage } from '@city-guide/core/text';
@@ -53,8 +53,7 @@ export async function setReminder(notice: Notice, utcOffset: string): Promise<vo
 
 function canStillUse(notice: Notice): boolean {
   const uses = redemptionsDocument.useStore.getState().value;
-  const { kind } = couponStanding(notice, uses, useSession.getState().ownerId, now());
-  return kind === 'usable' || kind === 'upcoming';
+  return isStillGood(couponStanding(notice, uses, useSession.getState().ownerId, now()));
 }
 
 async function review(): Promise<void> {

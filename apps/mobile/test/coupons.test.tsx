@@ -4,9 +4,9 @@ import { act, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { receiveRedemptions, redeem, redemptionsDocument, resendRedemptions } from '@/stores/redemptionStore';
 import { useSession } from '@/stores/sessionStore';
-import { comeBack, launchApp, openLink, restartApp, setOnline, tap, wait } from './app';
+import { comeBack, expectTexts, launchApp, moveTo, openLink, restartApp, setOnline, tap, wait } from './app';
 import { device } from './device';
-import { aNotice, aSpot, inHours, NOW } from './fixtures';
+import { aNotice, aSpot, away, inHours, NOW } from './fixtures';
 import { shiftPhoneClock } from './standIn/content';
 import { redemptions } from './standIn/redemptions';
 import { server } from './standIn/server';
@@ -46,26 +46,25 @@ async function becomeOwner(ownerId: string | null, token: string | null) {
 }
 
 const button = (name: string) => screen.getByRole('button', { name });
-const expectText = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
 const expectNoCode = () => expect(screen.queryByText(CODE, { exact: false })).toBeNull();
 const storedUses = () => redemptionsDocument.useStore.getState().value;
 const tokensSent = () => server.callsTo(POST).map(({ token }) => token);
 
 test('acceptance 8: the first use shows the code and time, and the second is blocked', async () => {
   await openCoupon({ couponTerms: 'One cup each', couponValidTo: inHours(2) });
-  ['One cup each', '2 h left', '500 m', /May 15, 2030, 14:00$/].forEach(expectText);
+  expectTexts('One cup each', '2 h left', '500 m', /May 15, 2030, 14:00$/);
   expect(button('Route to Cafe')).toBeEnabled();
   await tap('Use coupon');
-  expectText(/in front of the staff.*one time only/);
+  expectTexts(/in front of the staff.*one time only/);
   expectNoCode();
 
   server.delay(POST, 9 * SECOND_MS);
   await tap('Use now');
   expect(redemptions.size).toBe(0);
-  [CODE, 'May 15, 2030 12:00:00', 'Cafe（日本語） / Cafe', /^お店の方へ/].forEach(expectText);
+  expectTexts(CODE, 'May 15, 2030 12:00:00', 'Cafe（日本語）', /^お店の方へ/);
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
   await wait(3 * SECOND_MS);
-  ['12:00:03', 'Used 0 min 3 s ago'].forEach(expectText);
+  expectTexts('12:00:03', 'Used 0 min 3 s ago');
 
   await tap('Back');
   expect(button('Already used')).toBeDisabled();
@@ -77,13 +76,13 @@ test('acceptance 8: the first use shows the code and time, and the second is blo
 test('the proof reopens for ten minutes as the same use, and never after, even by link', async () => {
   await openCoupon();
   await openLink('coupons/proof/Tea');
-  expectText('Nothing to show');
+  expectTexts('Nothing to show');
   await tap('Close');
   await spendCoupon();
   await skip(9 * MINUTE_MS);
   await restartApp(PATH);
   await tap('Show again');
-  expectText(CODE);
+  expectTexts(CODE);
   expect(storedUses()).toHaveLength(1);
 
   await setOnline(false);
@@ -91,7 +90,7 @@ test('the proof reopens for ten minutes as the same use, and never after, even b
   expectNoCode();
   shiftPhoneClock(-5 * MINUTE_MS);
   await restartApp(`coupons/proof/${storedUses()[0]!.id}`);
-  expectText('Nothing to show');
+  expectTexts('Nothing to show');
 });
 
 test('uses at the same moment are one use', async () => {
@@ -113,9 +112,46 @@ test('a coupon opens and closes with its window, and a late confirmation is refu
   await tap('Use coupon');
   await wait(3 * SECOND_MS);
   await tap('Use now');
-  expectText('This coupon cannot be used now.');
+  expectTexts('This coupon cannot be used now.');
   expect(button('This coupon has ended')).toBeDisabled();
   expect(storedUses()).toEqual([]);
+});
+
+test.each<[string, (coupon: Notice) => unknown]>([
+  ['is withdrawn', () => server.withdraw('notices', 'Tea')],
+  ['is cut short', (coupon) => server.publish({ notices: [{ ...coupon, couponValidTo: inHours(-1) }] })],
+  ['is covered by another screen', () => openLink('spots/Cafe')],
+  ['gives way to another notice', () => openLink('notices/Other')],
+])('the question is taken back when its coupon %s', async (_name, happen) => {
+  const coupon = await openCoupon();
+  await tap('Use coupon');
+  await comeBack();
+  expect(button('Use now')).toBeOnTheScreen();
+  await happen(coupon);
+  await comeBack();
+  expect(screen.queryByRole('button', { name: 'Use now' })).toBeNull();
+  expect(storedUses()).toEqual([]);
+});
+
+test('the question names the coupon, and warns someone who is not at its shop', async () => {
+  await openCoupon();
+  await moveTo(away(-1500));
+  await tap('Use coupon');
+  const dialog = () => screen.getByTestId('dialog');
+  expect(dialog()).toHaveTextContent(/Tea.*You seem to be 2\.0 km from Cafe/);
+  await tap('Cancel');
+  await moveTo(away(450));
+  await tap('Use coupon');
+  expect(dialog()).not.toHaveTextContent(/You seem/);
+});
+
+test('a clerk can read the proof in Japanese, and sees a clock that is set whole days ahead', async () => {
+  await openCoupon({ couponValidFrom: inHours(30), couponTerms: '一杯まで', couponTermsEn: 'One cup' });
+  await setOnline(false);
+  shiftPhoneClock(2 * DAY_MS);
+  await comeBack();
+  await spendCoupon();
+  expectTexts('Tea（日本語）', /5月17日\(金\)/, '12:00:00', '利用から0分0秒', '一杯まで');
 });
 
 test('setting the clock back revives no ended coupon', async () => {
@@ -130,7 +166,7 @@ test("a wrong phone clock does not change the use's time, and clearing the cache
   shiftPhoneClock(2 * DAY_MS);
   await openCoupon({ couponValidTo: inHours(1) });
   await spendCoupon();
-  expectText('May 15, 2030 12:00:00');
+  expectTexts('May 15, 2030 12:00:00');
   await restartApp('settings');
   await tap(/^Clear cache/);
   await tap('Clear');
@@ -143,15 +179,15 @@ test('a use made offline outlasts a restart, and is retried until it is answered
   await openCoupon();
   await setOnline(false);
   await spendCoupon();
-  expectText(CODE);
+  expectTexts(CODE);
   await restartApp('coupons/history');
-  expectText('Waiting to send');
+  expectTexts('Waiting to send');
   server.fail(POST, 429);
   await setOnline(true);
-  expectText('Waiting to send');
+  expectTexts('Waiting to send');
   server.recover(POST);
   await wait(30 * SECOND_MS);
-  expectText('Confirmed');
+  expectTexts('Confirmed');
   const { id, redeemedAt } = storedUses()[0]!;
   const body = { id, redeemedAt, noticeId: 'Tea', deviceId: device.secrets.get('deviceId') };
   expect(server.callsTo(POST).at(-1)?.body).toEqual(body);
@@ -163,20 +199,20 @@ test('if the use cannot be stored, no code shows and the coupon is not spent', a
     if (operation === 'write' && key === 'user:redemptions') throw new Error('Disk full');
   };
   await spendCoupon();
-  expectText(/the coupon is not spent/);
+  expectTexts(/the coupon is not spent/);
   expectNoCode();
   expect(server.callsTo(POST)).toEqual([]);
   device.beforeStorage = () => {};
   await spendCoupon();
-  expectText(CODE);
+  expectTexts(CODE);
 });
 
 test('unreadable records are neither overwritten nor taken for none', async () => {
   device.storage.set('user:redemptions', '{"format":');
-  await openCoupon();
-  expectText(/records could not be read/);
-  await spendCoupon();
-  expectNoCode();
+  const coupon = await openCoupon();
+  expectTexts(/records could not be read/);
+  expect(button('Use coupon')).toBeDisabled();
+  await expect(redeem(coupon, { shops: [], moreShops: 0 })).rejects.toThrow();
   expect(device.storage.get('user:redemptions')).toBe('{"format":');
 });
 
@@ -185,7 +221,7 @@ test('a reusable coupon counts its uses', async () => {
   for (const count of ['Used once so far', 'Used 2 times so far']) {
     await spendCoupon();
     await tap('Back');
-    expectText(count);
+    expectTexts(count);
   }
 });
 
@@ -193,10 +229,14 @@ test('a duplicate says so on the proof and in the history, which outlasts a with
   server.on(POST, () => ({ status: 'duplicate' }));
   await openCoupon();
   await spendCoupon();
-  expectText(/重複.*duplicate/);
+  expectTexts('このクーポンは利用できません', 'This coupon cannot be used', /重複/, /duplicate/);
+  expectNoCode();
+  expect(screen.queryByRole('timer')).toBeNull();
+  await tap('Back');
+  expect(screen.queryByRole('button', { name: 'Show again' })).toBeNull();
   server.withdraw('notices', 'Tea');
   await restartApp('coupons/history');
-  ['Tea', 'Duplicate'].forEach(expectText);
+  expectTexts('Tea', 'Duplicate');
 });
 
 test("a queued use goes only with its owner's token, and blocks the device for everyone", async () => {

@@ -44,6 +44,17 @@ test('opening a notice clears its dot for good, and all can be marked read', asy
   expect(dots()).toHaveLength(0);
 });
 
+test('a coupon whose window has closed asks for no attention, though its notice is still up', async () => {
+  const fields = { type: 'coupon', publishAt: inHours(-0.5), couponValidTo: inHours(-0.1) } as const;
+  server.publish({ notices: [aNotice('Cake', fields)] });
+  await launchApp();
+  expect(titles()).toEqual(['Market', 'Tea', 'Buses']);
+  await openTab('Notices, 4 unread');
+  expect(titles().slice(-2)).toEqual(['Cake', 'Over']);
+  await tap(screen.getByText('Cake'));
+  expect(screen.getByText('This notice has ended')).toBeOnTheScreen();
+});
+
 test('pulling down brings new notices and drops withdrawn ones', async () => {
   await launchApp('notices');
   server.publish({ notices: [aNotice('Fresh', { publishAt: inHours(0) })] });

@@ -1,14 +1,15 @@
-import { type CouponUse, isProofOpen, latestFirst } from '@city-guide/core/coupons';
+import { canShowAgain, type CouponUse, latestFirst } from '@city-guide/core/coupons';
 import { MINUTE_MS } from '@city-guide/core/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Hairline } from '@/components/Card';
 import { UnreadableUses } from '@/components/coupons/UnreadableUses';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { SkeletonRows } from '@/components/SkeletonRows';
 import { Tag } from '@/components/Tag';
 import { useContentList } from '@/hooks/useCityContent';
 import { useOwnerId } from '@/hooks/useCoupon';
@@ -30,6 +31,7 @@ export function CouponHistoryScreen(): ReactElement {
   return (
     <Screen title={t('coupons.history.title')} layout="fill">
       <UnreadableUses />
+      {status === 'loading' && <SkeletonRows />}
       {status === 'ready' && (
         <FlatList
           data={latestFirst(uses.filter((use) => use.ownerId === ownerId))}
@@ -54,7 +56,7 @@ function HistoryRow({ use }: { use: CouponUse }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { local, when } = useFormat();
-  const showsProof = isProofOpen(use, useNow(MINUTE_MS));
+  const showsProof = canShowAgain(use, useNow(MINUTE_MS));
   const notice = useContentList('notices').find(({ id }) => id === use.noticeId);
   const title = use.title ?? (notice && { ja: notice.title, en: notice.titleEn });
   const status = use.status ?? 'queued';
@@ -65,8 +67,12 @@ function HistoryRow({ use }: { use: CouponUse }): ReactElement {
   return (
     <Row
       label={title ? local(title.ja, title.en) : t('coupons.history.unknown')}
-      detail={when(use.redeemedAt, 'dateTime')}
-      trailing={<Tag tone={STATUS_TONES[status]} label={t(`coupons.history.${status}`)} />}
+      detail={when(use.redeemedAt, 'dateTime') + (showsProof ? ` · ${t('coupons.reopen')}` : '')}
+      trailing={
+        <View style={styles.status}>
+          <Tag tone={STATUS_TONES[status]} label={t(`coupons.history.${status}`)} />
+        </View>
+      }
       onPress={showsProof || notice ? open : undefined}
     />
   );
@@ -74,4 +80,5 @@ function HistoryRow({ use }: { use: CouponUse }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1 },
+  status: { maxWidth: '40%' },
 });

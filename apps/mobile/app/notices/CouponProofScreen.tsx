@@ -1,9 +1,10 @@
-import { isProofOpen } from '@city-guide/core/coupons';
+import { isProofOpen, isRefused } from '@city-guide/core/coupons';
 import { SECOND_MS } from '@city-guide/core/time';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProofCard } from '@/components/coupons/ProofCard';
+import { RefusedUse } from '@/components/coupons/RefusedUse';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { SkeletonRows } from '@/components/SkeletonRows';
@@ -19,12 +20,18 @@ export function CouponProofScreen({ route }: StaticScreenProps<{ id: string }>):
   const { status, value: uses } = redemptionsDocument.useStore();
   const use = uses.find(({ id }) => id === route.params.id);
 
+  if (use && isRefused(use))
+    return (
+      <Screen title={t('notices.type.coupon')}>
+        <RefusedUse use={use} />
+      </Screen>
+    );
   if (use?.proof && isProofOpen(use, time))
     return (
-      <Screen title={t('coupons.proof.title')}>
+      <Screen title={t('coupons.proof.title')} worksOffline>
         <ProofCard use={use} proof={use.proof} time={time} />
         <Text center size="small" color="textSecondary">
-          {`${t('coupons.proof.show')}\n${t('coupons.proof.reopenHint')}`}
+          {t('coupons.proof.reopenHint')}
         </Text>
       </Screen>
     );

@@ -1,5 +1,5 @@
-import { hasExpired } from '@city-guide/core/coupons';
-import { MINUTE_MS, SECOND_MS } from '@city-guide/core/time';
+import { hasEnded } from '@city-guide/core/coupons';
+import { MINUTE_MS } from '@city-guide/core/time';
 import type { Notice } from '@city-guide/core/wire';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
@@ -7,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { CouponActions } from '@/components/coupons/CouponActions';
-import { CouponFacts } from '@/components/coupons/CouponFacts';
-import { StandingTag } from '@/components/coupons/StandingTag';
+import { CouponTerms } from '@/components/coupons/CouponTerms';
+import { CouponValidity } from '@/components/coupons/CouponValidity';
+import { UnreadableUses } from '@/components/coupons/UnreadableUses';
 import { FormattedText } from '@/components/FormattedText';
 import { MissingNotice } from '@/components/notices/MissingNotice';
 import { NoticeSpots } from '@/components/notices/NoticeSpots';
@@ -34,7 +35,7 @@ export function NoticeDetailScreen({ route }: StaticScreenProps<{ id: string }>)
 function NoticeDetail({ notice }: { notice: Notice }): ReactElement {
   const { t } = useTranslation();
   const { local, when } = useFormat();
-  const expired = hasExpired(notice, useNow(MINUTE_MS));
+  const ended = hasEnded(notice, useNow(MINUTE_MS));
   const isCoupon = notice.type === 'coupon';
   // If the mark cannot be stored the dot stays, which is no reason to interrupt the reader.
   useEffect(() => void markRead([notice.id]).catch(() => undefined), [notice.id]);
@@ -45,25 +46,26 @@ function NoticeDetail({ notice }: { notice: Notice }): ReactElement {
       footer={isCoupon && <CouponActions notice={notice} />}
     >
       <View style={styles.article}>
-        {expired && <Banner icon="time-outline" text={t('notices.hasEnded')} />}
+        {isCoupon && <UnreadableUses />}
+        {ended && <Banner icon="time-outline" text={t('notices.hasEnded')} />}
         <Text bold size="title" role="heading">
           {local(notice.title, notice.titleEn)}
         </Text>
-        <View style={styles.facts}>
+        {isCoupon ? (
+          <CouponValidity notice={notice} />
+        ) : (
           <Text size="small" color="textSecondary">
             {when(notice.publishAt, 'date')}
           </Text>
-          {isCoupon && <StandingTag notice={notice} stepMs={SECOND_MS} />}
-        </View>
+        )}
         <FormattedText>{local(notice.body, notice.bodyEn)}</FormattedText>
       </View>
-      {isCoupon && <CouponFacts notice={notice} />}
       <NoticeSpots notice={notice} />
+      {isCoupon && <CouponTerms notice={notice} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   article: { padding: space.lg, gap: space.sm },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
 });

@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { AwaitingContent } from '@/components/AwaitingContent';
+import { Button } from '@/components/Button';
 import { Hairline } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -10,7 +11,7 @@ import { NoticeRow } from '@/components/notices/NoticeRow';
 import { Screen } from '@/components/Screen';
 import { SegmentedTabs } from '@/components/SegmentedTabs';
 import { useHasAllContent } from '@/hooks/useCityContent';
-import { useNotices } from '@/hooks/useNotices';
+import { type NoticeEntry, useNotices } from '@/hooks/useNotices';
 import { useColors } from '@/hooks/useTheme';
 import { syncContent } from '@/stores/contentStore';
 import { markRead } from '@/stores/noticeStore';
@@ -26,6 +27,8 @@ export function NoticesScreen(): ReactElement {
   const loaded = useHasAllContent();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [refreshing, setRefreshing] = useState(false);
+  const list = useRef<FlatList<NoticeEntry>>(null);
+  useScrollToTop(list);
   const unreadIds = entries.filter(({ unread }) => unread).map(({ notice }) => notice.id);
 
   const refresh = async (): Promise<void> => {
@@ -48,9 +51,11 @@ export function NoticesScreen(): ReactElement {
             disabled={unreadIds.length === 0}
             onPress={markAllRead}
           />
-          <IconButton
-            icon="receipt-outline"
-            label={t('coupons.history.title')}
+          <Button
+            small
+            kind="plain"
+            label={t('coupons.history.short')}
+            aria-label={t('coupons.history.title')}
             onPress={() => navigation.navigate('CouponHistory')}
           />
         </>
@@ -63,6 +68,7 @@ export function NoticesScreen(): ReactElement {
       />
       <FlatList
         key={filter}
+        ref={list}
         data={entries.filter(({ notice }) => filter === 'all' || notice.type === filter)}
         keyExtractor={({ notice }) => notice.id}
         renderItem={({ item }) => <NoticeRow {...item} />}

@@ -1,4 +1,4 @@
-import { isProofOpen } from '@city-guide/core/coupons';
+import { canShowAgain } from '@city-guide/core/coupons';
 import { SECOND_MS } from '@city-guide/core/time';
 import type { Notice } from '@city-guide/core/wire';
 import { useNavigation } from '@react-navigation/native';
@@ -6,39 +6,46 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { useCouponStanding, useCouponUses } from '@/hooks/useCoupon';
 import { useNow } from '@/hooks/useNow';
 import { useRedeem } from '@/hooks/useRedeem';
+import { redemptionsDocument } from '@/stores/redemptionStore';
 
 export function CouponActions({ notice }: { notice: Notice }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { kind } = useCouponStanding(notice, SECOND_MS);
   const time = useNow(SECOND_MS);
-  const recent = useCouponUses(notice).find((use) => isProofOpen(use, time));
+  const recent = useCouponUses(notice).find((use) => canShowAgain(use, time));
+  const usesKnown = redemptionsDocument.useStore(({ status }) => status === 'ready');
   const { start, busy } = useRedeem(notice);
   return (
-    <>
-      {recent && (
+    <ButtonRow style={styles.row}>
+      {kind === 'usable' ? (
+        <Button label={t('coupons.use')} disabled={!usesKnown} busy={busy} onPress={start} />
+      ) : (
         <Button
-          kind="tinted"
-          label={t('coupons.reopen')}
-          onPress={() => navigation.navigate('CouponProof', { id: recent.id })}
-          style={styles.button}
+          disabled
+          kind="quiet"
+          label={t(`coupons.blocked.${kind}`)}
+          onPress={start}
+          style={styles.reason}
         />
       )}
-      <Button
-        kind={kind === 'usable' ? 'primary' : 'secondary'}
-        label={kind === 'usable' ? t('coupons.use') : t(`coupons.blocked.${kind}`)}
-        disabled={kind !== 'usable'}
-        busy={busy}
-        onPress={start}
-        style={styles.button}
-      />
-    </>
+      {recent && (
+        <Button
+          kind={kind === 'usable' ? 'tinted' : 'primary'}
+          label={t('coupons.reopen')}
+          onPress={() => navigation.navigate('CouponProof', { id: recent.id })}
+        />
+      )}
+    </ButtonRow>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  row: { flex: 1 },
+  // The label says why the coupon cannot be used, so it is not dimmed.
+  reason: { opacity: 1 },
 });

@@ -1,14 +1,15 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
 import { IS_PREVIEW } from '@/constants/config';
 import { size, space } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
 const PITCH = space.xxxl;
 const STEP_MS = 700;
-const STRIPES = Array.from({ length: Math.ceil((3 * size.phoneWidth) / PITCH) }, (_, index) => index);
+const MARKS = Array.from({ length: Math.ceil((3 * size.phoneWidth) / PITCH) }, (_, index) => index);
 
-/** Stripes that never stop, which a screenshot cannot imitate. They are the point, so reduced motion keeps them. */
+/** Marks that never stop, which a screenshot cannot imitate. They are the point, so reduced motion keeps them. */
 export function MovingBand(): ReactElement {
   const colors = useColors();
   const [shift] = useState(() => new Animated.Value(0));
@@ -26,10 +27,12 @@ export function MovingBand(): ReactElement {
     return () => loop.stop();
   }, [shift]);
   return (
-    <View aria-hidden style={[styles.band, { backgroundColor: colors.accentTint }]}>
-      <Animated.View testID="moving-band" style={[styles.stripes, { transform: [{ translateX: shift }] }]}>
-        {STRIPES.map((index) => (
-          <View key={index} style={[styles.stripe, { backgroundColor: colors.accent }]} />
+    <View aria-hidden style={[styles.band, { backgroundColor: colors.accent }]}>
+      <Animated.View testID="moving-band" style={[styles.marks, { transform: [{ translateX: shift }] }]}>
+        {MARKS.map((index) => (
+          <View key={index} style={styles.mark}>
+            <Icon name="checkmark-circle" size={18} color="onFill" />
+          </View>
         ))}
       </Animated.View>
     </View>
@@ -37,7 +40,7 @@ export function MovingBand(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  band: { height: space.lg, overflow: 'hidden' },
-  stripes: { position: 'absolute', top: 0, bottom: 0, left: 0, flexDirection: 'row' },
-  stripe: { width: PITCH / 2, marginRight: PITCH / 2, transform: [{ skewX: '-30deg' }] },
+  band: { height: space.xxl, overflow: 'hidden' },
+  marks: { position: 'absolute', top: 0, bottom: 0, left: 0, flexDirection: 'row' },
+  mark: { width: PITCH, alignItems: 'center', justifyContent: 'center' },
 });

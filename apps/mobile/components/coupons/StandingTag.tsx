@@ -1,16 +1,14 @@
+import type { CouponStanding } from '@city-guide/core/coupons';
 import { SECOND_MS } from '@city-guide/core/time';
-import type { Notice } from '@city-guide/core/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tag } from '@/components/Tag';
-import { useCouponStanding } from '@/hooks/useCoupon';
 import { useFormat } from '@/hooks/useFormat';
 
-export function StandingTag({ notice, stepMs }: { notice: Notice; stepMs?: number }): ReactElement {
+export function StandingTag({ standing }: { standing: CouponStanding }): ReactElement {
   const { t } = useTranslation();
   const { when, duration } = useFormat();
-  const standing = useCouponStanding(notice, stepMs);
-  if (standing.kind === 'ended') return <Tag label={t('coupons.standing.ended')} />;
+  if (standing.kind === 'ended') return <Tag label={t('notices.ended')} />;
   if (standing.kind === 'used')
     return (
       <Tag icon="checkmark" label={t('coupons.standing.used', { time: when(standing.at, 'dayTime') })} />

@@ -15,7 +15,7 @@ export function LatestNotices(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const entries = useNotices()
-    .filter(({ expired }) => !expired)
+    .filter(({ ended }) => !ended)
     .slice(0, ON_HOME);
   if (entries.length === 0) return null;
   return (

@@ -6,12 +6,13 @@ import { Section } from '@/components/Section';
 import { SpotRow } from '@/components/spots/SpotRow';
 import { useNoticeSpots } from '@/hooks/useCoupon';
 
+const AT_FIRST = 3;
 const PAGE = 10;
 
 export function NoticeSpots({ notice }: { notice: Notice }): ReactElement | null {
   const { t } = useTranslation();
   const spots = useNoticeSpots(notice);
-  const [shown, setShown] = useState(PAGE);
+  const [shown, setShown] = useState(AT_FIRST);
   if (spots.length === 0) return null;
   return (
     <Section flush title={t(notice.type === 'coupon' ? 'coupons.shops' : 'notices.places')}>

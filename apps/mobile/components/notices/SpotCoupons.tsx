@@ -1,4 +1,4 @@
-import { couponStanding } from '@city-guide/core/coupons';
+import { couponStanding, isStillGood } from '@city-guide/core/coupons';
 import { MINUTE_MS } from '@city-guide/core/time';
 import type { Spot } from '@city-guide/core/wire';
 import type { ReactElement } from 'react';
@@ -19,7 +19,7 @@ export function SpotCoupons({ spot }: { spot: Spot }): ReactElement | null {
     ({ notice }) =>
       notice.type === 'coupon' &&
       notice.spotIds?.includes(spot.id) &&
-      ['usable', 'upcoming'].includes(couponStanding(notice, uses, ownerId, time).kind),
+      isStillGood(couponStanding(notice, uses, ownerId, time)),
   );
   if (entries.length === 0) return null;
   return (

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../time';
 import type { Notice } from '../wire';
 import { type CouponUse, latestFirst } from './uses';
-import { couponWindow } from './window';
+import { couponWindow, hasEnded } from './window';
 
 export type CouponStanding =
   | { kind: 'upcoming'; from: number }
@@ -29,8 +29,11 @@ export function couponStanding(
 ): CouponStanding {
   const [spent] = notice.oneTimeUse ? usesOf(notice, uses, ownerId) : [];
   if (spent) return { kind: 'used', at: Date.parse(spent.redeemedAt) };
+  if (hasEnded(notice, ms)) return { kind: 'ended' };
   const { from, to } = couponWindow(notice);
-  if (ms > to || from > to) return { kind: 'ended' };
   if (ms < from) return { kind: 'upcoming', from };
   return to - ms < DAY_MS ? { kind: 'usable', leftMs: to - ms } : { kind: 'usable' };
 }
+
+/** Whether the coupon can be used now or later. */
+export const isStillGood = ({ kind }: CouponStanding): boolean => kind === 'usable' || kind === 'upcoming';

@@ -16,16 +16,26 @@ export const couponUseSchema = redemptionSchema.partial({ status: true }).extend
   /** Copied from the notice, as the proof is, so that a withdrawal or a cleared cache blanks neither. */
   title: labelSchema.optional(),
   proof: z
-    .object({ code: z.string().optional(), shops: z.array(labelSchema), moreShops: z.number() })
+    .object({
+      code: z.string().optional(),
+      shops: z.array(labelSchema),
+      moreShops: z.number(),
+      /** In Japanese, for the clerk. */
+      terms: z.string().optional(),
+    })
     .optional(),
 });
 export type CouponUse = z.infer<typeof couponUseSchema>;
 export type Proof = NonNullable<CouponUse['proof']>;
 
+export const isRefused = ({ status }: CouponUse): boolean => status === 'duplicate' || status === 'invalid';
+
 /** A correction of the clock may leave a use a little in the future. */
 export function isProofOpen(use: CouponUse, ms: number): boolean {
   return use.proof !== undefined && Math.abs(ms - Date.parse(use.redeemedAt)) < PROOF_MS;
 }
+
+export const canShowAgain = (use: CouponUse, ms: number): boolean => isProofOpen(use, ms) && !isRefused(use);
 
 export const latestFirst = (uses: CouponUse[]): CouponUse[] =>
   [...uses].sort((a, b) => Date.parse(b.redeemedAt) - Date.parse(a.redeemedAt));

@@ -24,3 +24,10 @@ export function isRedeemableAt(notice: Notice, ms: number): boolean {
 export function hasExpired(notice: Notice, ms: number): boolean {
   return ms > instantOr(notice.expireAt, Infinity);
 }
+
+/** A coupon ends with its window, which may close before its notice expires. */
+export function hasEnded(notice: Notice, ms: number): boolean {
+  if (notice.type !== 'coupon') return hasExpired(notice, ms);
+  const { from, to } = couponWindow(notice);
+  return ms > to || from > to;
+}

@@ -19,6 +19,7 @@ export function formatDuration(seconds: number, language: Language): string {
 }
 
 const DATE_PATTERNS = {
+  monthDay: { ja: 'M月d日', en: 'MMM d' },
   day: { ja: 'M月d日(E)', en: 'EEE, MMM d' },
   date: { ja: 'yyyy年M月d日(E)', en: 'MMM d, yyyy' },
   dayTime: { ja: 'M月d日 H:mm', en: 'MMM d, HH:mm' },

@@ -1,4 +1,4 @@
-import { couponWindow, hasExpired } from '../coupons';
+import { hasEnded } from '../coupons';
 import type { Notice } from '../wire';
 
 /** Withdrawn notices are remembered up to this many, so that publishing one again does not repeat it. */
@@ -15,9 +15,6 @@ export interface Arrivals {
   /** Oldest first, so that the newest ends up on top. */
   fresh: Notice[];
 }
-
-const isOver = (notice: Notice, ms: number): boolean =>
-  notice.type === 'coupon' ? ms > couponWindow(notice).to : hasExpired(notice, ms);
 
 /** What to announce from a complete list of a city's notices. The first list only sets the baseline. */
 export function findArrivals(
@@ -36,7 +33,7 @@ export function findArrivals(
   return {
     known: { cityId, ids: [...withdrawn, ...ids] },
     fresh: arrived
-      .filter((notice) => !isOver(notice, ms))
+      .filter((notice) => !hasEnded(notice, ms))
       .sort((a, b) => Date.parse(a.publishAt) - Date.parse(b.publishAt)),
   };
 }

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@city-guide/core/time';
 import type { Notice } from '@city-guide/core/wire';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
@@ -13,7 +14,7 @@ import { openSystemSettings } from '@/utils/systemSettings';
 import { showToast } from '@/utils/toast';
 
 /** "Remind me before it ends". It shows nothing for a coupon that has no end, or is about to reach it. */
-export function ReminderRow({ notice }: { notice: Notice }): ReactElement | null {
+export function CouponReminder({ notice }: { notice: Notice }): ReactElement | null {
   const { t } = useTranslation();
   const { utcOffset, when } = useFormat();
   const time = useNow(MINUTE_MS);
@@ -30,12 +31,14 @@ export function ReminderRow({ notice }: { notice: Notice }): ReactElement | null
   }
 
   return (
-    <SwitchRow
-      icon="alarm-outline"
-      label={t('settings.reminder.label')}
-      detail={t('settings.reminder.at', { time: when(at, 'dayTime') })}
-      value={isSet}
-      onChange={(on) => void change(on).catch(showNotSaved)}
-    />
+    <Section flush>
+      <SwitchRow
+        icon="alarm-outline"
+        label={t('settings.reminder.label')}
+        detail={t('settings.reminder.at', { time: when(at, 'dayTime') })}
+        value={isSet}
+        onChange={(on) => void change(on).catch(showNotSaved)}
+      />
+    </Section>
   );
 }
