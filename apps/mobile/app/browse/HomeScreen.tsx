@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { CategoryTiles } from '@/components/home/CategoryTiles';
 import { Highlights } from '@/components/home/Highlights';
 import { IconButton } from '@/components/IconButton';
+import { useMapAhead } from '@/components/map/useMapAhead';
 import { LatestNotices } from '@/components/notices/LatestNotices';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const { local } = useFormat();
   const city = useCity();
+  useMapAhead();
   return (
     <Screen
       tab

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { FavoriteButton } from '@/components/library/FavoriteButton';
 import { SpotLibrarySection } from '@/components/library/SpotLibrarySection';
+import { useMapAhead } from '@/components/map/useMapAhead';
 import { SpotCoupons } from '@/components/notices/SpotCoupons';
 import { Screen } from '@/components/Screen';
 import { Gallery } from '@/components/spots/Gallery';
@@ -25,6 +26,7 @@ export function SpotDetailScreen({ route }: StaticScreenProps<{ id: string }>): 
   const { utcOffset } = useFormat();
   const today = useToday();
   const spot = useSpotsById().get(route.params.id);
+  useMapAhead();
 
   if (!spot || !isVisible(spot, today, utcOffset))
     return (

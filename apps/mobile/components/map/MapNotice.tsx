@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'flex-start',
     justifyContent: 'center',
-    gap: space.xs,
+    gap: space.sm,
     paddingVertical: space.xs,
     paddingHorizontal: space.lg,
   },

@@ -32,12 +32,14 @@ async function load(): Promise<MapKit> {
       Object.entries(PIN_IMAGES).map(async ([name, source]) => [name, await loadImage(source)] as const),
     ),
   ]);
+  // Otherwise each map starts its own workers, and the last one to close ends them.
+  library.prewarm();
   return { library, images: new Map(images) };
 }
 
 let loading: Promise<MapKit> | null = null;
 
-/** The library is as large as the rest of the app, so it comes with the first map. A failure may be tried again. */
+/** The library is as large as the rest of the app, so it comes apart from it. A failure may be tried again. */
 export function loadMapLibre(): Promise<MapKit> {
   loading ??= load().catch((error: unknown) => {
     loading = null;
