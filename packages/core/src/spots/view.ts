@@ -45,12 +45,15 @@ const PIN_RANKS: Record<Category, number> = {
  * Categories of one rank take turns, so that neither crowds the other out.
  */
 export function inPinOrder(places: readonly Place[]): Place[] {
-  const turns: Place[][][] = [];
-  const seen: Partial<Record<Category, number>> = {};
-  for (const place of places) {
-    const turn = (seen[place.category] = (seen[place.category] ?? -1) + 1);
-    const ofRank = (turns[isSpot(place) ? PIN_RANKS[place.category] : 0] ??= []);
-    (ofRank[turn] ??= []).push(place);
+  const ranks: Partial<Record<Category, Place[]>>[] = [];
+  for (const place of places)
+    ((ranks[isSpot(place) ? PIN_RANKS[place.category] : 0] ??= {})[place.category] ??= []).push(place);
+  const ordered: Place[] = [];
+  for (const queues of ranks.filter(Boolean).map((rank) => Object.values(rank))) {
+    const turns = Math.max(...queues.map(({ length }) => length));
+    for (let turn = 0; turn < turns; turn++)
+      for (let at = 0; at < queues.length; at++)
+        if (turn < queues[at]!.length) ordered.push(queues[at]![turn]!);
   }
-  return turns.flat(2);
+  return ordered;
 }
