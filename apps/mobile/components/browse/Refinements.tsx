@@ -1,5 +1,10 @@
-import { EVENT_PERIODS, hasUnknownHazards, parkingRole, type Place } from '@city-guide/core/spots';
-import { HAZARD_KINDS } from '@city-guide/core/wire';
+import {
+  EVENT_PERIODS,
+  hasUnknownHazards,
+  hazardsByUse,
+  parkingRole,
+  type Place,
+} from '@city-guide/core/spots';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
@@ -7,6 +12,7 @@ import { PIN_IMAGES } from '@/assets/pins';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
+import { useContentList } from '@/hooks/useCityContent';
 import { choose, useBrowse } from '@/stores/browseStore';
 import { useContent } from '@/stores/contentStore';
 import { ChipStrip } from './ChipStrip';
@@ -40,11 +46,12 @@ function Periods(): ReactElement {
 function Hazards({ places }: { places: Place[] }): ReactElement {
   const { t } = useTranslation();
   const chosen = useBrowse((state) => state.choices.hazard);
+  const kinds = hazardsByUse(useContentList('spots'));
   const unknown = places.filter(hasUnknownHazards).length;
   return (
     <>
       <ChipStrip>
-        {[undefined, ...HAZARD_KINDS].map((hazard) => (
+        {[undefined, ...kinds].map((hazard) => (
           <Chip
             key={hazard ?? 'any'}
             role="radio"

@@ -36,10 +36,19 @@ export function countByCategory(places: readonly Place[]): Partial<Record<Catego
   return counts;
 }
 
+const WHOLE_NUMBER_DIGITS = 10;
+
 /** The first number in a phone field as people write it, ready for a `tel:` link. Null if it has none. */
 export function dialable(phone: string): string | null {
   // A bracket with more than digits in it is a remark, such as the hours to call.
   const plain = phone.normalize('NFKC').replace(/\(\d*[^\d)][^)]*\)/g, ';');
   const [number] = /\+?\d(?:[-‐-―−ー.() ]{0,3}\d){2,}/.exec(plain) ?? [];
-  return number?.replace(/[^+\d]/g, '') ?? null;
+  if (!number) return null;
+  let digits = '';
+  for (const part of number.split(' ').map((text) => text.replace(/[^+\d]/g, ''))) {
+    digits += part;
+    // What follows a whole number and a space is a second number, or the hours.
+    if (digits.length >= WHOLE_NUMBER_DIGITS && part.length >= 4) break;
+  }
+  return digits;
 }

@@ -5,6 +5,7 @@ import {
   dialable,
   findRemedy,
   hazardNote,
+  hazardsByUse,
   hazardsOf,
   isOnDuring,
   isVisible,
@@ -117,13 +118,27 @@ test('a condition at the end of a shelter’s name holds for each hazard that ha
   expect(hazardsOf({ ...hotel, hazards: undefined })).toBeUndefined();
 });
 
+test('hazards are offered by their number of sites, and those with none are still offered', () => {
+  const hill = spotNamed('hill', { hazards: [{ kind: 'tsunami' }] });
+  const hall = spotNamed('hall', { hazards: [{ kind: 'earthquake' }, { kind: 'tsunami' }] });
+  expect(hazardsByUse([hall, hill]).slice(0, 4)).toEqual(['tsunami', 'earthquake', 'flood', 'landslide']);
+});
+
 test('a floor condition is put in English, and any other is left whole', () => {
-  const notes = ['２階以上', '3階以上', '11階以上', '５階以上の通路及び階段', '3階以上（西棟のみ）'];
+  const notes = [
+    '２階以上',
+    '3階以上',
+    '11階以上',
+    '５階以上の通路及び階段',
+    '校舎２階以上',
+    '3階以上（西棟のみ）',
+  ];
   expect(notes.map((note) => hazardNote(note, 'en'))).toEqual([
     '2nd floor and up',
     '3rd floor and up',
     '11th floor and up',
     '5th floor and up, corridors and stairs',
+    'school building, 2nd floor and up',
     '3階以上（西棟のみ）',
   ]);
   expect(hazardNote('3階以上', 'ja')).toBe('3階以上');
@@ -135,5 +150,8 @@ test.each([
   ['0980-82-1234 (9:00-17:00)', '0980821234'],
   ['0980-82-1234（内線12）', '0980821234'],
   ['(0980) 82-1234', '0980821234'],
+  ['0980-82-1234 9:00～17:00', '0980821234'],
+  ['0980-82-1234　090-1111-2222', '0980821234'],
+  ['+81 90 1111 2222', '+819011112222'],
   ['なし', null],
 ])('the phone field %s dials %s', (field, number) => expect(dialable(field)).toBe(number));
