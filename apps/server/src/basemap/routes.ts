@@ -7,6 +7,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { ApiError } from '../errors';
 import type { Routes } from '../http/api';
+import { acceptsGzip } from '../http/compression';
 import { builtTiles, gzippedTileFile } from './buildTiles';
 import { GLYPH_FILES, GLYPHS_DIR } from './glyphs';
 import { tilePath, tilesOf } from './tiles';
@@ -16,22 +17,20 @@ const CACHE_CONTROL = 'public, max-age=3600, stale-while-revalidate=604800';
 const config = { rateLimit: false } as const;
 const index = z.string().regex(/^\d{1,8}$/, 'Expected a whole number');
 
-type Sender = (request: FastifyRequest, reply: FastifyReply) => FastifyReply;
+type Sender = (request: FastifyRequest, reply: FastifyReply) => Promise<FastifyReply>;
 
 /** Sends a file, which is read on first use. All of a city's together are about the size of its extract. */
-function senderOf(
-  readGzipped: () => Promise<Buffer>,
-): (...args: Parameters<Sender>) => Promise<FastifyReply> {
+function senderOf(readGzipped: () => Promise<Buffer>): Sender {
   let file: { gzipped: Buffer; etag: string } | undefined;
-  return async ({ headers }, reply) => {
+  return async (request, reply) => {
     if (!file) {
       const gzipped = await readGzipped();
       file = { gzipped, etag: `W/"${createHash('sha1').update(gzipped).digest('base64url')}"` };
     }
     reply.headers({ 'cache-control': CACHE_CONTROL, etag: file.etag, vary: 'accept-encoding' });
-    if (headers['if-none-match'] === file.etag) return reply.code(304).send();
+    if (request.headers['if-none-match'] === file.etag) return reply.code(304).send();
     reply.type('application/x-protobuf');
-    if (!headers['accept-encoding']?.includes('gzip')) return reply.send(gunzipSync(file.gzipped));
+    if (!acceptsGzip(request)) return reply.send(gunzipSync(file.gzipped));
     return reply.header('content-encoding', 'gzip').send(file.gzipped);
   };
 }
