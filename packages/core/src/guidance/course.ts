@@ -22,5 +22,5 @@ export function toCourse(route: Route, mode: TravelMode, to: LatLng): Course {
   const path = toPath(route.geometry.coordinates);
   const destination = offsetFrom(path.origin, to);
   const endsShort = between(path.points.at(-1)!, destination) > ARRIVED_WITHIN_M;
-  return { mode, path, steps: guideSteps(route, path, endsShort), destination, endsShort };
+  return { mode, path, steps: guideSteps(route, path, destination, endsShort), destination, endsShort };
 }

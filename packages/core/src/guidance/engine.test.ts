@@ -11,7 +11,7 @@ import {
   type GuidanceEvent,
   startGuidance,
 } from './engine';
-import type { Fix } from './estimate';
+import type { Fix } from './fix';
 import { beelineTo, progressOf } from './progress';
 import { PHONES, scoreTrips } from './testScore';
 import {
@@ -141,6 +141,14 @@ describe.each(['walk', 'car'] as const)('simulated trips by %s', (mode) => {
     },
   );
 
+  test.each([
+    ['no speed or heading', { walk: 65, car: 50 }],
+    ['dropped fixes', { walk: 35, car: 48 }],
+    ['irregular gaps', { walk: 45, car: 130 }],
+  ] as const)('%s: wrong turns are noticed within a block or so', (name, mostM) => {
+    expect(median(scoreTrips(mode, PHONES[name], 20).noticedAfterM)).toBeLessThanOrEqual(mostM[mode]);
+  });
+
   test.each(Object.entries(PHONES))('%s: late rather than false', (_, phone) => {
     const { km, falseAlarms, wrongArrivals, noticedAfterM } = scoreTrips(mode, phone, 45);
     expect((100 * falseAlarms) / km).toBeLessThanOrEqual({ walk: 2, car: 1 }[mode]);
@@ -175,6 +183,29 @@ test('someone who boards a bus is still followed', () => {
     traceThrough(path, { speedMps: 20 }, { velocity: false }),
   );
   expect(news).toEqual(['arrived']);
+});
+
+test('a car with few fixes and no speed or heading is not taken to be standing', () => {
+  const fixes = traceThrough(cornersOf('0,0 0,200 0,1500'), { speedMps: 12 }, { velocity: false });
+  const few = fixes.filter(({ timeSec }) => timeSec % 4 === 0 && timeSec < 45);
+  expect(run(startOn(routeThrough(ELL, 'car'), 'car'), few).news).toEqual(['offRoute']);
+});
+
+test('an echo onto the destination that begins in a gap is no arrival', () => {
+  const path = cornersOf('0,0 0,1000');
+  const fixes = traceThrough(path, { speedMps: 8 }, { velocity: false })
+    .filter(({ timeSec }) => timeSec <= 107 || timeSec >= 113)
+    .map((fix) =>
+      fix.timeSec >= 113 && fix.timeSec < 116 ? { ...fix, ...place([0, 8 * fix.timeSec + 70]) } : fix,
+    );
+  const { states, news } = run(startOn(routeThrough(path, 'car'), 'car'), fixes);
+  expect(news).toEqual(['arrived']);
+  expect(8 * states.find(({ ending }) => ending)!.estimate!.timeSec).toBeGreaterThan(960);
+});
+
+test('one fix every 20 s is enough to arrive', () => {
+  const fixes = traceThrough(ELL, WALKING).filter(({ timeSec }) => timeSec % 20 === 0);
+  expect(run(startOn(routeThrough(ELL)), fixes).news).toEqual(['arrived']);
 });
 
 test('cues come further ahead at a higher speed, and close turns are joined', () => {

@@ -1,9 +1,10 @@
 import { ARRIVED_WITHIN_M, type Course } from './course';
 import { type Cue, dueCue, NOTHING_CUED } from './cues';
-import { type Estimate, estimateFrom, type Fix } from './estimate';
+import { type Estimate, estimateFrom, isEchoFree } from './estimate';
+import type { Fix } from './fix';
 import { onEarth } from './path';
 import { between, length, offsetFrom, type Vector } from './plane';
-import { isSettled, startTracking, track, type Tracking } from './tracking';
+import { startTracking, track, type Tracking } from './tracking';
 
 export type Ending = 'arrived' | 'routeEnded';
 
@@ -77,7 +78,8 @@ function checkEnding(
   seconds: number,
 ): Pick<Guidance, 'ending' | 'lingeredSec'> {
   const { course, tracking, ending } = state;
-  if (ending === 'arrived' || !isSettled(estimate)) return { ending, lingeredSec: state.lingeredSec };
+  if (ending === 'arrived' || estimate.agreed === 0 || !isEchoFree(estimate))
+    return { ending, lingeredSec: state.lingeredSec };
   const following = tracking.phase === 'following';
   const leftM = course.path.lengthM - tracking.alongM;
   const toEndM = following ? Math.max(leftM, between(estimate.at, course.path.points.at(-1)!)) : Infinity;

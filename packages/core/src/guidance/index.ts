@@ -1,7 +1,7 @@
 export * from './course';
 export type { Cue } from './cues';
 export * from './engine';
-export { type Fix, USABLE_ACCURACY_M } from './estimate';
+export { known, knownMotion, USABLE_ACCURACY_M } from './fix';
 export { stretchOf } from './path';
 export * from './progress';
 export * from './replay';

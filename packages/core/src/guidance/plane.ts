@@ -34,6 +34,10 @@ export const turnDeg = (from: Vector, to: Vector): number =>
 export const clamp = (value: number, least: number, most: number): number =>
   Math.min(most, Math.max(least, value));
 
+/** What share of `whole`, from 0 to 1, comes closest to `target`. */
+export const shareAlong = (whole: Vector, target: Vector): number =>
+  clamp(dot(whole, target) / (dot(whole, whole) || 1), 0, 1);
+
 /** The inverse of `offsetBy`. */
 export function offsetFrom(origin: LatLng, { lat, lng }: LatLng): Vector {
   return {

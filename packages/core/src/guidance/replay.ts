@@ -2,12 +2,9 @@ import * as z from 'zod';
 import { latLngSchema, latSchema, lngSchema, routeSchema, travelModeSchema } from '../wire';
 import { toCourse } from './course';
 import { advance, startGuidance } from './engine';
+import { known, knownMotion } from './fix';
 
-/** iOS records -1 for what it does not know. */
-const reading = z
-  .number()
-  .nullish()
-  .transform((value) => (typeof value === 'number' && value >= 0 ? value : null));
+const reading = z.number().nullish();
 
 export const recordedTripSchema = z.object({
   id: z.union([z.string(), z.number()]),
@@ -32,8 +29,9 @@ export interface ReplayResult {
 export function replay({ id, mode, destination, route, fixes }: RecordedTrip): ReplayResult {
   let guidance = startGuidance(toCourse(route, mode, destination));
   const offRouteAt: number[] = [];
-  for (const [timeSec, lat, lng, accuracyM, speedMps, headingDeg] of fixes) {
-    const { state, events } = advance(guidance, { timeSec, lat, lng, accuracyM, speedMps, headingDeg });
+  for (const [timeSec, lat, lng, accuracy, speed, heading] of fixes) {
+    const fix = { timeSec, lat, lng, accuracyM: known(accuracy), ...knownMotion(speed, heading) };
+    const { state, events } = advance(guidance, fix);
     if (state.ending) return { id, offRouteAt, arrivedAt: timeSec };
     if (events.some(({ type }) => type === 'offRoute')) offRouteAt.push(timeSec);
     guidance = state;

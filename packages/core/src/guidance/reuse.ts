@@ -2,7 +2,7 @@ import { distanceM, type LatLng } from '../geo';
 import type { TravelMode } from '../wire';
 
 export const REUSE_WITHIN_M = 50;
-export const REUSE_FOR_MS = 10 * 60_000;
+const REUSE_FOR_MS = 10 * 60_000;
 
 export interface RouteRequest {
   from: LatLng;

@@ -1,6 +1,6 @@
 // A made-up traveller, for trying guidance at a desk.
 import type { LatLng, Position } from '../geo';
-import type { Fix } from './estimate';
+import type { Fix } from './fix';
 import { matchOn } from './match';
 import { directionOf, onEarth, type Path, pointAt, toPath } from './path';
 import { headingOf, offsetFrom, plus, toward, ZERO } from './plane';

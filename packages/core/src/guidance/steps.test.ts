@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import type { RouteStep } from '../wire';
 import { toCourse } from './course';
-import { cornersOf, endOf, routeThrough } from './testTraces';
+import { cornersOf, endOf, place, routeThrough } from './testTraces';
 
 const WALKWAY = { way: 'walkway' } as const;
 const CROSSWALK = { way: 'crosswalk' } as const;
@@ -51,4 +51,15 @@ test('a route with no steps, or no length, still departs and arrives', () => {
     'depart',
     'arrive',
   ]);
+});
+
+test.each([
+  ['12,100', 'right'],
+  ['-12,100', 'left'],
+  ['2,100', undefined],
+  ['5,120', undefined],
+  ['80,100', undefined],
+])('going north to 0,100, a destination at %s is on the side %s', (corner, side) => {
+  const { steps } = toCourse(routeThrough(cornersOf('0,0 0,100')), 'walk', place(cornersOf(corner)[0]!));
+  expect(steps.at(-1)!.side).toBe(side);
 });

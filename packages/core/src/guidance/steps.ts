@@ -1,7 +1,7 @@
 // Turns the router's manoeuvres into those that a person needs to hear.
 import type { Maneuver, Route, RouteStep } from '../wire';
 import { directionOf, type Path, pointAt } from './path';
-import { cross, headingOf, minus, turnDeg } from './plane';
+import { cross, dot, headingOf, minus, turnDeg, type Vector } from './plane';
 
 export interface GuideStep extends Pick<RouteStep, 'maneuver' | 'street' | 'streetEn' | 'exit'> {
   alongM: number;
@@ -13,6 +13,8 @@ export interface GuideStep extends Pick<RouteStep, 'maneuver' | 'street' | 'stre
   headingDeg?: number;
   /** For `arrive`: the road ends short of the destination. */
   short?: boolean;
+  /** For `arrive`: where the destination stands, if it is clearly to one side. */
+  side?: 'left' | 'right';
 }
 
 type PlacedStep = RouteStep & GuideStep;
@@ -23,6 +25,8 @@ const LONGEST_JUNCTION_M = 60;
 const SIGHT_M = 20;
 /** A smaller shift to the side needs no words. */
 const SIDESTEP_M = 12;
+/** A pin that is closer to the line may stand on either side of it. */
+const BESIDE_M = 4;
 const BENDS = /^(straight|uturn|(slight_|sharp_|keep_)?(left|right))$/;
 
 const isBend = (step: PlacedStep): boolean => BENDS.test(step.maneuver);
@@ -65,8 +69,16 @@ function asOneStep(path: Path, junction: PlacedStep[]): GuideStep[] {
   return shiftM > SIDESTEP_M ? [{ ...first, crossing }, last] : [whole];
 }
 
+function sideOf(path: Path, destination: Vector): GuideStep['side'] {
+  const wayIn = directionOf(path, path.lengthM - BESIDE_M, path.lengthM);
+  const offset = minus(destination, path.points.at(-1)!);
+  const leftM = cross(wayIn, offset);
+  if (Math.abs(leftM) < Math.max(BESIDE_M, Math.abs(dot(wayIn, offset)))) return undefined;
+  return leftM > 0 ? 'left' : 'right';
+}
+
 /** Always begins with `depart` and ends with `arrive`, whatever steps the route came with. */
-export function guideSteps(route: Route, path: Path, endsShort: boolean): GuideStep[] {
+export function guideSteps(route: Route, path: Path, destination: Vector, endsShort: boolean): GuideStep[] {
   let secondsLeft = route.durationSec;
   const placed = route.steps.map((step): PlacedStep => {
     const here = {
@@ -88,5 +100,6 @@ export function guideSteps(route: Route, path: Path, endsShort: boolean): GuideS
     const newStreet = step.street !== undefined && step.street !== steps.at(-1)!.street;
     if (step.maneuver !== 'straight' || newStreet) steps.push(step);
   }
-  return [...steps, { maneuver: 'arrive', alongM: path.lengthM, secondsLeft: 0, short: endsShort }];
+  const side = endsShort ? undefined : sideOf(path, destination);
+  return [...steps, { maneuver: 'arrive', alongM: path.lengthM, secondsLeft: 0, short: endsShort, side }];
 }

@@ -1,6 +1,6 @@
 import type { TravelMode } from '../wire';
 import { USUAL_SPEED_MPS } from './course';
-import type { Fix } from './estimate';
+import type { Fix } from './fix';
 import { replay, type ReplayResult } from './replay';
 import {
   type Corner,
@@ -21,6 +21,7 @@ export const PHONES = {
   'no speed or heading': { ...TOWERS, velocity: false },
   'biased speed and heading': { ...TOWERS, headingBiasDeg: 25, speedFactor: 1.3 },
   'irregular gaps': { ...TOWERS, longestGapSec: 12 },
+  'dropped fixes': { ...TOWN, longestGapSec: 4 },
   'a tunnel': { ...TOWN, tunnelM: [200, 600] },
   'all of these': { ...TOWERS, velocity: false, longestGapSec: 12, tunnelM: [200, 600] },
 } satisfies Record<string, Phone>;

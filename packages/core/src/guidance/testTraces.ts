@@ -2,7 +2,7 @@
 import { type LatLng, offsetBy, toLatLng, toPosition } from '../geo';
 import type { Maneuver, Route, RouteStep, TravelMode } from '../wire';
 import { USUAL_SPEED_MPS } from './course';
-import type { Fix } from './estimate';
+import type { Fix } from './fix';
 import { directionOf, onEarth, pointAt, toPath } from './path';
 import { headingOf, minus, plus, times, toward, turnDeg, type Vector, ZERO } from './plane';
 

@@ -1,9 +1,10 @@
 // Whether the traveller is on the route, and how far along.
 import { type Course, USUAL_SPEED_MPS } from './course';
-import type { Estimate } from './estimate';
+import { type Estimate, isSettled } from './estimate';
+import { type Evidence, narrowM, NO_EVIDENCE, weighLeaving, wideM } from './leaving';
 import { type Match, matchOn } from './match';
 import { directionOf } from './path';
-import { between, clamp, dot, length, minus, times, unit, type Vector } from './plane';
+import { between, clamp, dot, length, times, unit, type Vector } from './plane';
 
 export interface Tracking {
   /** `joining` until the route is first reached, as when the trip begins inside a park. */
@@ -14,30 +15,15 @@ export interface Tracking {
   match: Match | null;
   /** The least distance from the route while joining. */
   closestM: number;
-  /** How far the phone's own speed and heading say that the traveller has lately moved away from the route. */
-  outwardM: number;
-  /** Since when, and for how many fixes, they have been outside the wide corridor. */
-  outside: { sinceSec: number; fixes: number } | null;
+  /** While not following: how far the traveller may yet move before any part of the route can be near. */
+  clearM: number;
+  evidence: Evidence;
 }
 
-/**
- * Half-widths in metres, to which a share of the accuracy is added. The narrow corridor counts only when speed
- * and heading agree that the traveller walked or drove out of it. Fixes alone must stay outside the wide one.
- */
-const CORRIDORS = {
-  walk: { narrow: 18, wide: 30, outward: 16, wideSec: 8 },
-  car: { narrow: 23, wide: 38, outward: 20, wideSec: 4 },
-};
-const ACCURACY_SHARE = { narrow: 0.5, wide: 1.5 };
-const OUTWARD_MEMORY_M = 120;
 const BEHIND_M = 25;
 const AHEAD_M = 50;
 /** Someone who has yet to reach the route has left it once they are this much further away than they were. */
 const RETREAT_M = 40;
-/** Fewer fixes in a row may all be one echo. */
-const ENOUGH_FIXES = 3;
-/** Few echoes last longer. */
-const ECHO_SEC = 10;
 
 export const startTracking = (alongM: number): Tracking => ({
   phase: 'joining',
@@ -45,17 +31,9 @@ export const startTracking = (alongM: number): Tracking => ({
   furthestM: alongM,
   match: null,
   closestM: Infinity,
-  outwardM: 0,
-  outside: null,
+  clearM: 0,
+  evidence: NO_EVIDENCE,
 });
-
-export const isSettled = (estimate: Estimate): boolean => estimate.agreed >= ENOUGH_FIXES;
-
-const narrowM = ({ mode }: Course, { accuracyM }: Estimate): number =>
-  CORRIDORS[mode].narrow + ACCURACY_SHARE.narrow * accuracyM;
-
-const wideM = ({ mode }: Course, { accuracyM }: Estimate): number =>
-  CORRIDORS[mode].wide + ACCURACY_SHARE.wide * accuracyM;
 
 /** Shorter than 1 when the traveller is slow, since a slow heading is mostly noise. */
 function directionOfTravel({ mode }: Course, { velocity }: Estimate): Vector {
@@ -76,16 +54,22 @@ function search(
 interface Sighting {
   match: Match;
   near: boolean;
+  clearM: number;
   /** From 1 when the traveller goes the route's way there, to -1 when against it. */
   agreement: number;
 }
 
-/** Looks along the whole route, for someone who is not where they were last seen on it. */
-function findAgain(course: Course, before: Tracking, estimate: Estimate): Sighting {
-  const { best: match } = search(course, estimate, before.alongM, 0, course.path.lengthM);
+/** Looks for someone who is not where they were last seen: along the whole route, unless all of it is still far. */
+function findAgain(course: Course, before: Tracking, estimate: Estimate, stillClearM = 0): Sighting {
+  const aroundM = stillClearM > 0 ? before.match?.alongM : undefined;
+  const [fromM, toM] =
+    aroundM === undefined ? [0, course.path.lengthM] : [aroundM - AHEAD_M, aroundM + AHEAD_M];
+  const { best: match, nearest } = search(course, estimate, before.alongM, fromM, toM);
+  // Half, so that the place to head for is also chosen afresh in good time.
+  const clearM = aroundM === undefined ? (nearest.distanceM - wideM(course, estimate)) / 2 : stillClearM;
   const way = directionOf(course.path, match.alongM - 5, match.alongM + 15);
   const near = estimate.agreed > 0 && match.distanceM <= narrowM(course, estimate);
-  return { match, near, agreement: dot(way, directionOfTravel(course, estimate)) };
+  return { match, near, clearM, agreement: dot(way, directionOfTravel(course, estimate)) };
 }
 
 /** Coming back is harder than leaving, so that the state does not flap. Merely crossing the route is not enough. */
@@ -94,48 +78,27 @@ const hasRejoined = (course: Course, estimate: Estimate, { match, agreement }: S
 
 const onRouteAt = (match: Match): Tracking => ({ ...startTracking(match.alongM), phase: 'following', match });
 
-function seek(course: Course, before: Tracking, estimate: Estimate): Tracking {
-  const sighting = findAgain(course, before, estimate);
-  const { match, near } = sighting;
+function seek(course: Course, before: Tracking, previous: Estimate | null, estimate: Estimate): Tracking {
+  const sighting = findAgain(
+    course,
+    before,
+    estimate,
+    previous ? before.clearM - between(previous.at, estimate.at) : 0,
+  );
+  const { match, near, clearM } = sighting;
   const isOn = near && (before.phase === 'joining' || hasRejoined(course, estimate, sighting));
   // One fix is enough to begin where the route does, but not to skip a part of it.
   if (isOn && (isSettled(estimate) || Math.abs(match.alongM - before.alongM) <= AHEAD_M))
     return onRouteAt(match);
-  if (!isSettled(estimate)) return { ...before, match };
+  if (!isSettled(estimate)) return { ...before, match, clearM };
   const retreated = match.distanceM > before.closestM + RETREAT_M + 2 * estimate.accuracyM;
   return {
     ...before,
     match,
+    clearM,
     closestM: Math.min(before.closestM, match.distanceM),
     phase: retreated ? 'off' : before.phase,
   };
-}
-
-/** Adds one fix to the evidence that the traveller has left the route, whose nearest point is `nearest`. */
-function weighLeaving(
-  course: Course,
-  before: Tracking,
-  estimate: Estimate,
-  nearest: Match,
-  seconds: number,
-): Pick<Tracking, 'outwardM' | 'outside'> & { left: boolean } {
-  const corridor = CORRIDORS[course.mode];
-  const distanceM = Math.min(nearest.distanceM, between(estimate.lastFix, nearest.point));
-  const watched = estimate.timeSec - estimate.watchedSinceSec >= ECHO_SEC;
-
-  const step = times(estimate.velocity, estimate.measured ? seconds : 0);
-  const gainedM = dot(step, unit(minus(estimate.at, nearest.point)));
-  const keptM = before.outwardM * Math.exp(-length(step) / OUTWARD_MEMORY_M);
-  const outwardM = clamp(keptM + gainedM, 0, nearest.distanceM);
-  const headingOut = outwardM > corridor.outward && gainedM > 0.4 * length(step);
-  const walkedOut = watched && headingOut && distanceM > narrowM(course, estimate);
-
-  const { sinceSec, fixes } = before.outside ?? { sinceSec: estimate.timeSec, fixes: 0 };
-  const outside =
-    distanceM > wideM(course, estimate) ? { sinceSec, fixes: fixes + Number(estimate.agreed > 0) } : null;
-  const longEnough = estimate.timeSec - sinceSec >= (watched ? corridor.wideSec : ECHO_SEC);
-  const stayedOut = outside !== null && outside.fixes >= ENOUGH_FIXES && longEnough;
-  return { outwardM, outside, left: isSettled(estimate) && (walkedOut || stayedOut) };
 }
 
 /** Leaving the stretch in hand is not leaving the route after a short cut, or after an echo pushed progress ahead. */
@@ -151,15 +114,15 @@ function follow(course: Course, before: Tracking, previous: Estimate, estimate: 
   const movedM = between(estimate.at, before.match?.point ?? previous.at);
   const [fromM, toM] = [before.furthestM - BEHIND_M, before.alongM + AHEAD_M + 2 * movedM];
   const { best, nearest } = search(course, estimate, before.alongM, fromM, toM);
-  const seconds = clamp(estimate.timeSec - previous.timeSec, 0, 5);
-  const { left, ...evidence } = weighLeaving(course, before, estimate, nearest, seconds);
+  const seconds = estimate.timeSec - previous.timeSec;
+  const { left, evidence } = weighLeaving(course, before.evidence, estimate, nearest, seconds);
   if (left) return leave(course, before, estimate);
 
   // A position that is far from the route, or only guessed, says nothing about progress along it.
   const unsure = best.distanceM > wideM(course, estimate) || (estimate.agreed === 0 && !estimate.measured);
   const match = unsure ? (before.match ?? best) : best;
   const furthestM = isSettled(estimate) ? Math.max(before.furthestM, match.alongM) : before.furthestM;
-  return { ...before, ...evidence, match, alongM: match.alongM, furthestM };
+  return { ...before, evidence, match, alongM: match.alongM, furthestM };
 }
 
 export function track(
@@ -170,5 +133,5 @@ export function track(
 ): Tracking {
   return previous && before.phase === 'following'
     ? follow(course, before, previous, estimate)
-    : seek(course, before, estimate);
+    : seek(course, before, previous, estimate);
 }
