@@ -36,21 +36,24 @@ export function useRouteOrigin(active: boolean, previousStop?: LatLng): RouteOri
   const city = useCity();
   const permission = useLocation((location) => location.permission);
   const position = useSteadyPosition(active);
-  const [patient, setPatient] = useState(true);
+  // Time spent on the system's question does not count against the wait for a position.
+  const [gaveUpWhile, setGaveUpWhile] = useState<typeof permission | null>(null);
+  const patient = gaveUpWhile !== permission;
   const [fromCityStart, setFromCityStart] = useState(false);
   const waiting = active && !position && !previousStop;
+  if (position && gaveUpWhile) setGaveUpWhile(null);
 
   useEffect(() => {
     if (waiting && permission === 'undetermined' && !useLocation.getState().position) void requestLocation();
   }, [waiting, permission]);
   useEffect(() => {
     if (!waiting || !patient) return;
-    const timer = setTimeout(() => setPatient(false), PATIENCE_MS);
+    const timer = setTimeout(() => setGaveUpWhile(permission), PATIENCE_MS);
     return () => clearTimeout(timer);
   }, [waiting, patient, permission]);
 
   const retry = (): void => {
-    setPatient(true);
+    setGaveUpWhile(null);
     void requestLocation();
   };
 

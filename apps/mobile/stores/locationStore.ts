@@ -1,4 +1,5 @@
 import { isWithin, type LatLng } from '@city-guide/core/geo';
+import { known, knownMotion } from '@city-guide/core/guidance';
 import type { City } from '@city-guide/core/wire';
 import * as Location from 'expo-location';
 import { create } from 'zustand';
@@ -77,8 +78,7 @@ function update(change: Partial<Pick<LocationState, 'permission' | 'reported' | 
   });
 }
 
-/** iOS gives -1 for a speed or heading that it does not know, and browsers null or NaN. */
-const known = (value: number | null): number | null => (value !== null && value >= 0 ? value : null);
+const isOld = (time: number): boolean => Date.now() - time > OUTDATED_AFTER_MS;
 
 function receive({ coords, timestamp }: Location.LocationObject, outdated = false): void {
   const { latitude: lat, longitude: lng, accuracy, speed, heading } = coords;
@@ -88,8 +88,7 @@ function receive({ coords, timestamp }: Location.LocationObject, outdated = fals
       lng,
       time: timestamp,
       accuracyM: known(accuracy),
-      speedMps: known(speed),
-      headingDeg: known(heading),
+      ...knownMotion(speed, heading),
       outdated,
     },
   });
@@ -100,11 +99,11 @@ function stopWatch(): void {
   stopWatching = null;
 }
 
-function restartWatch(): void {
+function restartWatch(mayPrompt = false): void {
   stopWatch();
   const { permission, precise } = useLocation.getState();
   if (permission !== 'granted') return;
-  stopWatching = watchPosition(precise, receive);
+  stopWatching = watchPosition({ precise, mayPrompt }, receive);
   stopWatching.catch(reportError);
 }
 
@@ -121,17 +120,17 @@ export function watchPrecisely(): () => void {
 /** Puts the user somewhere, for a simulated trip. Null goes back to where they are. */
 export const feedPosition = (fed: DevicePosition | null): void => update({ fed });
 
-function applyPermission({ status }: Location.LocationPermissionResponse): void {
-  update({ permission: status });
-  restartWatch();
+function applyPermission({ status }: Location.LocationPermissionResponse, userAsked = false): void {
+  // Nothing is reported in the background, so on return the last position may be from another part of town.
+  const { reported } = useLocation.getState();
+  update({
+    permission: status,
+    reported: reported && isOld(reported.time) ? { ...reported, outdated: true } : reported,
+  });
+  restartWatch(userAsked);
   if (status !== 'granted') return;
   Location.getLastKnownPositionAsync()
-    .then(
-      (last) =>
-        last &&
-        !useLocation.getState().reported &&
-        receive(last, Date.now() - last.timestamp > OUTDATED_AFTER_MS),
-    )
+    .then((last) => last && !useLocation.getState().reported && receive(last, isOld(last.timestamp)))
     .catch(reportError);
 }
 
@@ -145,7 +144,10 @@ const checkPermission = (): Promise<void> =>
 
 /** Shows the system's question if it may still be asked, and starts the position request afresh. */
 export const requestLocation = (): Promise<void> =>
-  Location.requestForegroundPermissionsAsync().then(applyPermission, permissionUnavailable);
+  Location.requestForegroundPermissionsAsync().then(
+    (answer) => applyPermission(answer, true),
+    permissionUnavailable,
+  );
 
 /** Follows the position if that is allowed already. It never asks. */
 export function startLocation(): () => void {

@@ -60,13 +60,13 @@ export function runTrip(): () => void {
   let silence: ReturnType<typeof setTimeout> | undefined;
   let parkedAt: LatLng | null = null;
 
-  function noteSignal({ accuracyM, time }: DevicePosition): void {
+  function noteSignal({ accuracyM, time, outdated }: DevicePosition): void {
     clearTimeout(silence);
     if (useLocation.getState().simulated) return useTrip.setState({ signal: 'good' });
     const quality = (accuracyM ?? 0) > USABLE_ACCURACY_M ? 'weak' : 'good';
     const lose = (): void => useTrip.setState({ signal: 'lost' });
     // Only the first position can be old: the later ones have just come in, whatever their clock says.
-    if (silence === undefined && Date.now() - time > LOST_AFTER_MS) lose();
+    if (outdated || (silence === undefined && Date.now() - time > LOST_AFTER_MS)) lose();
     else if (quality !== useTrip.getState().signal) useTrip.setState({ signal: quality });
     silence = setTimeout(lose, LOST_AFTER_MS);
   }
@@ -88,6 +88,7 @@ export function runTrip(): () => void {
     if (!trip || !guidance) return;
     if (!position) return useTrip.setState({ signal: 'lost' });
     noteSignal(position);
+    if (position.outdated) return;
     const outcome = advance(guidance, { ...position, timeSec: position.time / 1000 });
     apply(outcome, trip);
     walkOnIfParked(outcome, trip);

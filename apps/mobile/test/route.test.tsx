@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
-import { getLastKnownPositionAsync, type LocationObject } from 'expo-location';
-import { comeBack, launchApp, moveTo, openLink, restartApp, setOnline, tap, wait } from './app';
+import { getLastKnownPositionAsync, type LocationObject, watchPositionAsync } from 'expo-location';
+import { comeBack, launchApp, moveTo, openLink, restartApp, setAppState, setOnline, tap, wait } from './app';
 import { device, toLocationObject } from './device';
 import { aSpot, away, CITY, HERE, NOW } from './fixtures';
 import { isInView, mapCamera, mapLines, panMap } from './map';
@@ -135,6 +135,9 @@ test('Recenter follows the user until they pan, and the banner appears within 30
   expect((await mapCamera()).center.lat).toBeCloseTo(away(600).lat, 5);
   expect(screen.queryByText('You have arrived')).toBeNull();
 
+  await moveTo({ ...away(1000), accuracyM: 1500 });
+  expect(screen.queryByText('You have arrived')).toBeNull();
+
   await moveTo(away(971));
   expect(screen.getByText('You have arrived')).toBeOnTheScreen();
   await tap('Back to spot details');
@@ -160,6 +163,32 @@ test('a position that the system remembers from yesterday is no place to start f
   expect(routeCalls()).toEqual([]);
   await moveTo(HERE);
   expect(tab('Walk, 17 min, 1.2 km')).toBeOnTheScreen();
+});
+
+test('nor is the position from before an hour in the background', async () => {
+  await launchApp();
+  await setAppState('background');
+  jest.setSystemTime(NOW + 3_600_000);
+  device.position = null;
+  await setAppState('active');
+  await openLink(TO_CASTLE);
+  expect(routeCalls()).toEqual([]);
+  await moveTo(away(240));
+  expect(tab('Walk, 14 min, 1.0 km')).toBeOnTheScreen();
+});
+
+test('Android offers to switch location on when the user retries, and not at each return to the app', async () => {
+  const offers = () =>
+    jest
+      .mocked(watchPositionAsync)
+      .mock.calls.filter(([options]) => options.mayShowUserSettingsDialog !== false);
+  device.position = null;
+  await launchApp(TO_CASTLE);
+  await wait(10_000);
+  expect(offers()).toHaveLength(0);
+  await tap('Try again');
+  await comeBack();
+  expect(offers()).toHaveLength(1);
 });
 
 test('someone outside the city can plan from its start, but not set off', async () => {

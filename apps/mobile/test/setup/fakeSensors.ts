@@ -14,11 +14,11 @@ export const location = {
     return permission();
   }),
   getLastKnownPositionAsync: jest.fn(async () => null),
-  watchPositionAsync: async (_options: unknown, listener: (position: unknown) => void) => {
+  watchPositionAsync: jest.fn(async (_options: unknown, listener: (position: unknown) => void) => {
     if (device.position) listener(toLocationObject(device.position));
     // Each watch is its own subscription, even with the same listener.
     return listen(listeners.position, (position) => listener(position));
-  },
+  }),
 };
 
 export const netInfo = {
