@@ -7,7 +7,7 @@ export const route = defineTexts(
     pickedPlace: '選んだ地点',
     from: '{{name}}から',
     fromHere: '現在地から',
-    fromSimulated: '{{name}}から（仮の現在地）',
+    fromSimulated: '仮の現在地：{{name}}',
     start: '案内開始',
     steps: '道順',
     recenter: '現在地に戻る',
@@ -53,7 +53,7 @@ export const route = defineTexts(
     pickedPlace: 'Chosen place',
     from: 'From {{name}}',
     fromHere: 'From your location',
-    fromSimulated: 'From {{name}} (simulated location)',
+    fromSimulated: 'Simulated location: {{name}}',
     start: 'Start',
     steps: 'Steps',
     recenter: 'Recenter',
@@ -84,7 +84,7 @@ export const route = defineTexts(
     },
     beeline: {
       text: '{{distance}} {{direction}} in a straight line',
-      caution: 'This is not a route, only the direction, with north up.',
+      caution: 'This is not a route. North is up.',
     },
     parking: {
       title: 'Park and walk',

@@ -116,6 +116,24 @@ test('a wrong turn is rerouted past the cache, backing off and keeping the old r
   expect(banner().getByText('Turn right')).toBeOnTheScreen();
 });
 
+test('Android’s zeros for an unknown speed and heading do not hold a moving car in place', async () => {
+  await launchApp(`${TO_CASTLE}&mode=car`);
+  await tap('Start');
+  for (let north = 12; north <= 120; north += 12) {
+    await wait(950);
+    await moveTo({ ...away(north), speedMps: 0, headingDeg: 0 });
+  }
+  expect(banner().getByText('80 m')).toBeOnTheScreen();
+});
+
+test('the last step says which side the destination is on', async () => {
+  routeByStreets(() => away(190, 150));
+  await setOff();
+  await go([0, 0], [190, 0], 8);
+  await go([190, 0], [190, 20], 8);
+  expect(banner().getByText('Your destination is on the left')).toBeOnTheScreen();
+});
+
 test('a route that comes after the traveller is back on the old one is dropped', async () => {
   await setOff();
   const oldStart = await lineStart();

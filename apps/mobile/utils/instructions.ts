@@ -7,7 +7,8 @@ import { currentLanguage } from '@/languages';
 export const directionName = (t: TFunction, bearingDeg: number): string =>
   t(`guidance.compass.${compassPoint(bearingDeg)}`);
 
-export function actionOf(t: TFunction, { maneuver, exit, headingDeg = 0, short }: GuideStep): string {
+export function actionOf(t: TFunction, { maneuver, exit, headingDeg = 0, short, side }: GuideStep): string {
+  if (side) return t(`guidance.step.arrive_${side}`);
   if (maneuver === 'roundabout' && exit) return t('guidance.step.nthExit', { exit });
   return t(`guidance.step.${short ? 'routeEnd' : maneuver}`, { direction: directionName(t, headingDeg) });
 }

@@ -9,6 +9,7 @@ import { radius, space, typeScale } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import type { RoutePlan } from '@/hooks/useRoutePlan';
 import { useColors } from '@/hooks/useTheme';
+import { OVER_MAP } from './textScale';
 
 export function ModeTabs({ plan }: { plan: RoutePlan }): ReactElement {
   return (
@@ -56,23 +57,23 @@ function ModeTab({ mode, plan }: { mode: TravelMode; plan: RoutePlan }): ReactEl
     >
       <View style={styles.name}>
         <Icon name={mode} size={16} color={selected ? 'accent' : 'textSecondary'} />
-        <Text bold size="small" color={selected ? 'accentText' : 'textSecondary'}>
+        <Text {...OVER_MAP} bold size="small" color={selected ? 'accentText' : 'textSecondary'}>
           {label}
         </Text>
       </View>
       <View style={styles.figures}>
         {figures && (
           <>
-            <Text bold size="title">
+            <Text {...OVER_MAP} bold size="title">
               {figures[0]}
             </Text>
-            <Text size="small" color="textSecondary">
+            <Text {...OVER_MAP} size="small" color="textSecondary">
               {figures[1]}
             </Text>
           </>
         )}
         {!figures && failure && (
-          <Text bold size="small" color="textSecondary" style={styles.failure}>
+          <Text {...OVER_MAP} bold size="small" color="textSecondary" style={styles.failure}>
             {failure}
           </Text>
         )}

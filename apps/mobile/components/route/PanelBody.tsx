@@ -18,7 +18,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm, gap: space.sm },
   buttons: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,

@@ -5,6 +5,7 @@ import { Text } from '@/components/Text';
 import type { IconName } from '@/constants/icons';
 import { size, space } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
+import { OVER_MAP } from './textScale';
 
 interface PanelNoteProps {
   icon: IconName;
@@ -22,10 +23,10 @@ export function PanelNote({ icon, turnedDeg = 0, title, detail }: PanelNoteProps
         <IconDisc icon={icon} fill={colors.accentFill} size={size.field} />
       </View>
       <View style={styles.texts}>
-        <Text bold size="heading" role="heading" aria-live="polite">
+        <Text {...OVER_MAP} bold size="heading" role="heading" aria-live="polite">
           {title}
         </Text>
-        <Text size="small" color="textSecondary">
+        <Text {...OVER_MAP} size="small" color="textSecondary">
           {detail}
         </Text>
       </View>

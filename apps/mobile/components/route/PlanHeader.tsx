@@ -12,6 +12,7 @@ import type { RouteTarget } from '@/hooks/useRouteTarget';
 import { useColors } from '@/hooks/useTheme';
 import { useLocation } from '@/stores/locationStore';
 import { beginTrip } from '@/stores/tripStore';
+import { OVER_MAP } from './textScale';
 
 export function PlanHeader({
   target,
@@ -33,10 +34,10 @@ export function PlanHeader({
       <View style={[styles.card, shadow, { backgroundColor: colors.card }]}>
         <BackButton />
         <View style={styles.texts}>
-          <Text bold role="heading" size="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text bold role="heading" size="heading" numberOfLines={1} {...OVER_MAP}>
             {target.name}
           </Text>
-          <Text size="caption" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text size="caption" color="textSecondary" numberOfLines={1} {...OVER_MAP}>
             {elsewhere ? t('route.from', { name: elsewhere }) : here}
           </Text>
         </View>

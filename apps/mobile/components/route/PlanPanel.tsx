@@ -1,6 +1,6 @@
 import { distanceM, toLatLng } from '@city-guide/core/geo';
-import { ARRIVED_WITHIN_M } from '@city-guide/core/guidance';
-import { type ReactElement, useState } from 'react';
+import { ARRIVED_WITHIN_M, USABLE_ACCURACY_M } from '@city-guide/core/guidance';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -20,7 +20,7 @@ import { PanelBody } from './PanelBody';
 import { PanelNote } from './PanelNote';
 import { ParkAndWalkOffer } from './ParkAndWalkOffer';
 import { ShelterDirection } from './ShelterDirection';
-import { StepList } from './StepList';
+import { StepsButton } from './StepsButton';
 import { nextLegs } from './tripMap';
 
 interface PlanPanelProps {
@@ -31,10 +31,10 @@ interface PlanPanelProps {
 export function PlanPanel({ target, plan }: PlanPanelProps): ReactElement {
   const { t } = useTranslation();
   const { origin, trip } = plan;
-  const [showSteps, setShowSteps] = useState(false);
   const there = useLocation(
     ({ position }) =>
       position !== null &&
+      (position.accuracyM ?? 0) <= USABLE_ACCURACY_M &&
       [target.to, target.spot ?? target.to].some((place) => distanceM(position, place) <= ARRIVED_WITHIN_M),
   );
   const arrived = there && !target.tour;
@@ -45,19 +45,16 @@ export function PlanPanel({ target, plan }: PlanPanelProps): ReactElement {
   ) : (
     trip && (
       <>
-        <Button
-          kind="secondary"
-          icon="list"
-          label={t('route.steps')}
-          onPress={() => setShowSteps(true)}
-          style={styles.minor}
+        <StepsButton
+          legs={nextLegs(trip.legs)}
+          style={[styles.steps, origin.status === 'cityStart' && styles.wide]}
         />
         {origin.status !== 'cityStart' && (
           <Button
             icon="navigate"
             label={t('route.start')}
             onPress={() => beginTrip(trip)}
-            style={styles.major}
+            style={styles.wide}
           />
         )}
       </>
@@ -68,7 +65,6 @@ export function PlanPanel({ target, plan }: PlanPanelProps): ReactElement {
       {arrived && <PanelNote icon="checkmark" title={t('guidance.arrived')} detail={target.name} />}
       <ModeTabs plan={plan} />
       {!arrived && <ModeDetails target={target} plan={plan} />}
-      {showSteps && trip && <StepList legs={nextLegs(trip.legs)} onClose={() => setShowSteps(false)} />}
     </PanelBody>
   );
 }
@@ -113,7 +109,7 @@ function ModeDetails({ target, plan: { mode, results, parking, trip } }: PlanPan
 }
 
 const styles = StyleSheet.create({
-  minor: { flexGrow: 1 },
-  major: { flexGrow: 6 },
+  steps: { width: size.row, height: 'auto', minHeight: size.field },
+  wide: { flex: 1 },
   option: { minHeight: size.touch, paddingHorizontal: 0, paddingVertical: 0 },
 });

@@ -17,7 +17,6 @@ export function TripHeader(): ReactElement {
   const sample = useCity()?.sample;
   const ended = useTrip(({ guidance }) => Boolean(guidance?.ending));
   const signal = useTrip((trip) => trip.signal);
-  const rerouteFailed = useTrip(({ rerouting }) => rerouting === 'failed');
   const simulation = useTrip((trip) => trip.simulation);
   const denied = useLocation(({ permission }) => permission === 'denied');
 
@@ -34,21 +33,12 @@ export function TripHeader(): ReactElement {
           style={shadow}
         />
       )}
-      {rerouteFailed && (
-        <Banner icon="cloud-offline-outline" text={t('guidance.rerouteFailed')} style={shadow} />
-      )}
       {sample && !denied && simulation !== 'straying' && (
         <View style={styles.chips}>
           {simulation === 'off' ? (
             <Chip onMap icon="play" label={t('guidance.simulate')} onPress={simulateTrip} />
           ) : (
-            <Chip
-              onMap
-              icon="shuffle"
-              label={t('guidance.wrongTurn')}
-
-              onPress={takeWrongTurn}
-            />
+            <Chip onMap icon="shuffle" label={t('guidance.wrongTurn')} onPress={takeWrongTurn} />
           )}
         </View>
       )}

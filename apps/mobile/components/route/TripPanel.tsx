@@ -1,20 +1,19 @@
 import { progressOf, roundedM } from '@city-guide/core/guidance';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useGuiding } from '@/hooks/useGuiding';
 import { useNow } from '@/hooks/useNow';
 import { useStayAwake } from '@/hooks/useStayAwake';
-import { useColors } from '@/hooks/useTheme';
 import type { Trip } from '@/stores/savedTrip';
 import { endTrip, useTrip } from '@/stores/tripStore';
 import { ArrivalPanel } from './ArrivalPanel';
-import { StepList } from './StepList';
+import { StepsButton } from './StepsButton';
+import { OVER_MAP } from './textScale';
 import { nextLegs } from './tripMap';
 
 export function TripPanel({ trip }: { trip: Trip }): ReactElement {
@@ -25,23 +24,13 @@ export function TripPanel({ trip }: { trip: Trip }): ReactElement {
 
 function OnTheWay({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
-  const [showSteps, setShowSteps] = useState(false);
   const nextStep = useTrip(({ guidance }) => guidance?.nextStep);
   useStayAwake();
   return (
     <View style={styles.bar}>
       <WhatIsLeft trip={trip} />
-      <IconButton
-        icon="list"
-        label={t('route.steps')}
-        onPress={() => setShowSteps(true)}
-        style={{ backgroundColor: colors.subtle }}
-      />
+      <StepsButton legs={nextLegs(trip.legs)} firstStep={nextStep} />
       <Button small kind="secondary" label={t('guidance.end')} onPress={endTrip} />
-      {showSteps && (
-        <StepList legs={nextLegs(trip.legs)} firstStep={nextStep} onClose={() => setShowSteps(false)} />
-      )}
     </View>
   );
 }
@@ -57,16 +46,16 @@ function WhatIsLeft({ trip: { legs, stopsBefore, goal } }: { trip: Trip }): Reac
   const { name } = legs[0];
   return (
     <View style={styles.left}>
-      <Text bold size="display" color="accentText" maxFontSizeMultiplier={1.4}>
+      <Text bold size="display" color="accentText" {...OVER_MAP}>
         {format.duration(60 * minutes)}
       </Text>
-      <Text maxFontSizeMultiplier={1.4}>
+      <Text {...OVER_MAP}>
         {t('guidance.left', {
           distance: format.distance(metres),
           time: format.when(now + 60_000 * minutes, 'time'),
         })}
       </Text>
-      <Text size="small" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <Text size="small" color="textSecondary" numberOfLines={1} {...OVER_MAP}>
         {goal.myRouteId
           ? t('guidance.stopCount', { number: stopsBefore + 1, total: stopsBefore + legs.length, name })
           : name}

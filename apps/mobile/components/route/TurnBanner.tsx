@@ -18,9 +18,7 @@ import { useColors } from '@/hooks/useTheme';
 import { useTrip } from '@/stores/tripStore';
 import { actionOf, detailOf, directionName } from '@/utils/instructions';
 import { ManeuverIcon } from './ManeuverIcon';
-
-/** Larger text than this would leave no map to follow. */
-const MOST_SCALE = 1.3;
+import { OVER_MAP } from './textScale';
 
 function nextTurn(guidance: Guidance | null): { step: GuideStep; then?: GuideStep; metres: number } | null {
   // Until the first fix nothing says that the traveller is off the route.
@@ -39,7 +37,7 @@ export function TurnBanner(): ReactElement {
 
   const { step, then, metres } = turn;
   const detail = detailOf(t, step);
-  const line = { color: 'onFill', maxFontSizeMultiplier: MOST_SCALE } satisfies TextProps;
+  const line = { color: 'onFill', ...OVER_MAP } satisfies TextProps;
   return (
     <>
       <BannerCard fill="accentFill" icon={<ManeuverIcon step={step} size={size.row} color="onFill" />}>
@@ -62,7 +60,7 @@ export function TurnBanner(): ReactElement {
           role="note"
           style={[styles.then, shadow, { backgroundColor: colors.inverse }]}
         >
-          <Text bold color="onInverse" maxFontSizeMultiplier={MOST_SCALE}>
+          <Text bold color="onInverse" {...OVER_MAP}>
             {t('guidance.then')}
           </Text>
           <ManeuverIcon step={then} size={space.xxl} color="onInverse" />
@@ -76,7 +74,8 @@ function AwayBanner(): ReactElement {
   const { t } = useTranslation();
   const { distance } = useFormat();
   const off = useTrip(({ guidance }) => guidance?.tracking.phase === 'off');
-  const asking = useTrip(({ rerouting }) => rerouting === 'asking');
+  const rerouting = useTrip((trip) => trip.rerouting);
+  const asking = rerouting === 'asking';
   const way = useTrip(({ guidance }) => {
     const beeline = guidance && beelineTo(guidance, 'route');
     return (
@@ -89,19 +88,17 @@ function AwayBanner(): ReactElement {
   });
   return (
     <BannerCard fill="inverse" icon={<WayToRoute />}>
-      <Text
-        bold
-        size="title"
-        color="onInverse"
-        role="heading"
-        aria-live="polite"
-        maxFontSizeMultiplier={MOST_SCALE}
-      >
+      <Text bold size="title" color="onInverse" role="heading" aria-live="polite" {...OVER_MAP}>
         {t(off && asking ? 'guidance.offRoute' : 'guidance.headToRoute')}
       </Text>
-      <Text color="onInverse" maxFontSizeMultiplier={MOST_SCALE}>
+      <Text color="onInverse" {...OVER_MAP}>
         {asking ? t('guidance.rerouting') : way}
       </Text>
+      {rerouting === 'failed' && (
+        <Text size="small" color="onInverse" aria-live="polite" {...OVER_MAP}>
+          {t('guidance.rerouteFailed')}
+        </Text>
+      )}
     </BannerCard>
   );
 }
