@@ -9,9 +9,10 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exchangeProviderCode, requestResetCode, resetPassword, signIn, signUp } from '@/api/auth';
-import { beginSession, useSession } from '@/stores/sessionStore';
-import { explainAccountFailure } from '@/stores/accountFailure';
 import { openProviderPage, type Provider } from '@/api/providerPage';
+import { enterAccount } from '@/stores/accountActions';
+import { explainAccountFailure } from '@/stores/accountFailure';
+import { useSession } from '@/stores/sessionStore';
 import { useFormat } from './useFormat';
 
 /** `forgot` asks for a code by mail, and `reset` takes that code with a new password. */
@@ -59,12 +60,12 @@ export function useSignInForm(onSignedIn: () => void): SignInForm {
     if (next === 'reset') setFields((typed) => ({ ...typed, password: '', code: '' }));
   }
 
-  function attempt(getSession: () => Promise<Session | null>): void {
+  function attempt(getSession: () => Promise<Session | null>, password = ''): void {
     if (busy) return;
     setBusy(true);
     setFailure(undefined);
     void getSession()
-      .then((session) => session && beginSession(session).then(onSignedIn))
+      .then((session) => session && enterAccount(session, password).then(onSignedIn))
       .catch((error: unknown) => setFailure(explainAccountFailure(error)))
       .finally(() => setBusy(false));
   }
@@ -93,7 +94,7 @@ export function useSignInForm(onSignedIn: () => void): SignInForm {
     submit: () => {
       const found = findErrors(step, fields, t);
       setErrors(found);
-      if (Object.keys(found).length === 0) attempt(send);
+      if (Object.keys(found).length === 0) attempt(send, fields.password);
     },
     continueWith: (provider) =>
       attempt(async () => {

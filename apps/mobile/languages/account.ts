@@ -48,7 +48,8 @@ export const account = defineTexts(
     guestHint: 'お気に入りをほかの端末と同期できます',
     noEmail: 'ログイン中',
     again: 'もう一度ログイン',
-    expired: 'ログインの有効期限が切れたため、同期を停止しています。データはこの端末で引き続き使えます。',
+    expired:
+      '同期を停止しています。データはこの端末で引き続き使えます。ログインできない場合は、同じメールアドレスで登録し直すと引き継げます。',
     sync: {
       now: '今すぐ同期',
       last: '最終同期：{{time}}',
@@ -59,6 +60,15 @@ export const account = defineTexts(
       refused_one: '{{count}}件を同期できませんでした',
       refused_other: '{{count}}件を同期できませんでした',
       refusedHint: 'この端末には残っています。保存上限に達している場合は、不要な項目を削除してください。',
+    },
+    earlier: {
+      title: '以前のお気に入りを引き継ぐ',
+      hint: '同じメールアドレスの以前のアカウントのデータが、この端末に残っています。',
+      password: '以前のパスワード',
+      wrong: 'この端末で以前使っていたパスワードと違います。',
+      confirm: '引き継ぐ',
+      later: '引き継がない',
+      done: 'お気に入りを引き継ぎました',
     },
     signOut: {
       label: 'ログアウト',
@@ -123,7 +133,8 @@ export const account = defineTexts(
     guestHint: 'Sync your favorites with your other devices',
     noEmail: 'Your account',
     again: 'Sign in again',
-    expired: 'Your session has ended, so syncing is paused. Your data still works on this device.',
+    expired:
+      'Syncing is paused, and your data still works here. If your account is gone, sign up with the same address to keep it.',
     sync: {
       now: 'Sync now',
       last: 'Last synced {{time}}',
@@ -134,6 +145,15 @@ export const account = defineTexts(
       refused_one: '{{count}} item could not be synced',
       refused_other: '{{count}} items could not be synced',
       refusedHint: 'Kept on this device. If your account is full, delete what you no longer need.',
+    },
+    earlier: {
+      title: 'Bring over earlier favorites',
+      hint: 'This device still holds the data of an earlier account with this address.',
+      password: 'Earlier password',
+      wrong: 'That is not the password that was last used on this device.',
+      confirm: 'Bring over',
+      later: 'Leave them',
+      done: 'Your earlier favorites are back',
     },
     signOut: {
       label: 'Sign out',

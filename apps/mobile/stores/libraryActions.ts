@@ -1,7 +1,7 @@
 // Changes as the user makes them: each says what became of it, and none rejects.
 import {
   addFavorites,
-  findFavorite,
+  ensureFavorites,
   type Library,
   LimitError,
   type NewFavorite,
@@ -55,9 +55,8 @@ export function tryWithFavorites(
   change: (library: Library, favoriteIds: string[], now: number) => Library,
 ): Promise<boolean> {
   return tryChange((library, now) => {
-    const next = addFavorites(library, places, now);
-    const ids = places.map(({ kind, refId }) => findFavorite(next, kind, refId)!.id);
-    return change(next, ids, now);
+    const saved = ensureFavorites(library, places, now);
+    return change(saved.library, saved.ids, now);
   });
 }
 

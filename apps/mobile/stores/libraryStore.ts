@@ -5,6 +5,7 @@ import {
   libraryOf,
   withLibrary,
 } from '@city-guide/core/library';
+import { withoutHistory } from '@city-guide/core/sync';
 import { create } from 'zustand';
 import { now } from './clockStore';
 import { onForeground } from './connectionStore';
@@ -31,7 +32,8 @@ export const useEditCount = create(() => 0);
 export async function changeLibrary(change: (library: Library, now: number) => Library): Promise<void> {
   await libraryDocument.update((libraries) => {
     const { ownerId } = useSession.getState();
-    return withLibrary(libraries, ownerId, change(libraryOf(libraries, ownerId), now()));
+    const changed = change(libraryOf(libraries, ownerId), now());
+    return withLibrary(libraries, ownerId, ownerId === null ? withoutHistory(changed) : changed);
   });
   useEditCount.setState((count) => count + 1);
 }

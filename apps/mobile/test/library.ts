@@ -32,7 +32,7 @@ export const idsOf = (...names: string[]) => names.map((name) => favoriteId('spo
 export const storeLibrary = (guest: Library) =>
   device.storage.set(LIBRARY_KEY, JSON.stringify({ format: 1, value: { guest } }));
 
-export const storedLibrary = (): Library =>
+const storedLibrary = (): Library =>
   JSON.parse(device.storage.get(LIBRARY_KEY) ?? '{}').value?.guest ?? EMPTY_LIBRARY;
 
 export const stored = <Kind extends 'favorites' | 'mySpots' | 'groups' | 'routes'>(kind: Kind) =>

@@ -11,10 +11,11 @@ import {
 import type { Batch } from '@city-guide/core/sync';
 import type { SyncAnswer } from '@city-guide/core/wire';
 import { act, renderHook, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { changeLibrary, libraryDocument } from '@/stores/libraryStore';
 import { beginSession, endSession, useSession } from '@/stores/sessionStore';
 import { forgetOwner, syncNow, useSyncStatus } from '@/stores/syncStore';
-import { fullLibrary, uuid } from '../../../packages/core/src/library/testLibrary';
+import { fullLibrary, mySpotNumbered, uuid } from '../../../packages/core/src/library/testLibrary';
 import { comeBack, launchApp, restartApp, setOnline, tap, wait } from './app';
 import { device } from './device';
 import { aNotice, inHours, NOW } from './fixtures';
@@ -84,6 +85,34 @@ test('a merge may pass the limits', async () => {
   await signIn('aki');
   expect(liveRecords(onDevice('aki'), 'groups')).toHaveLength(21);
   expect(liveOnServer('aki', 'groups')).toHaveLength(21);
+});
+
+test('on Android, a merge to the hard cap with years of deletions fits, and goes on saving', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const updatedAt = inHours(-1);
+  const numbers = (length: number) => Array.from({ length }, (_, n) => n);
+  const mySpots = numbers(1000).map((n) => ({ ...mySpotNumbered(n), createdAt: updatedAt, updatedAt }));
+  const favorites = mySpots.map(({ id }) => ({
+    id,
+    kind: 'myspot' as const,
+    refId: id,
+    createdAt: updatedAt,
+    updatedAt,
+  }));
+  const favoriteIds = favorites.slice(0, 200).map(({ id }) => id);
+  const groups = numbers(100).map((n) => ({ ...aGroup(n, 'Day'), favoriteIds, updatedAt }));
+  const deletions = numbers(20_000).map((n) => ({ id: uuid(5000 + n), updatedAt, deleted: true as const }));
+  writeRecords('aki', { mySpots, groups, favorites: [...favorites, ...deletions] });
+  try {
+    await launchApp();
+    await signIn('aki');
+    await nameGroup(1, 'Renamed');
+    await restartApp();
+  } finally {
+    platform.restore();
+  }
+  expect(liveRecords(onDevice('aki'), 'mySpots')).toHaveLength(1000);
+  expect(onDevice('aki').groups[uuid(1)]).toMatchObject({ name: 'Renamed' });
 });
 
 test('changes made offline outlast a restart, and meet those of another device on reconnecting', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EarlierRow } from '@/components/account/EarlierRow';
 import { LeaveRow } from '@/components/account/LeaveRow';
 import { SyncRow } from '@/components/account/SyncRow';
 import { Card } from '@/components/Card';
@@ -8,6 +9,7 @@ import { IconDisc } from '@/components/IconDisc';
 import { Row } from '@/components/Row';
 import { useColors } from '@/hooks/useTheme';
 import { deleteAccount, signOut } from '@/stores/accountActions';
+import { useHasEarlierLibrary } from '@/stores/earlierAccounts';
 import { useSession } from '@/stores/sessionStore';
 import { useSyncStatus } from '@/stores/syncStore';
 
@@ -16,6 +18,7 @@ export function AccountCard(): ReactElement {
   const navigation = useNavigation();
   const { ownerId, token, email } = useSession();
   const { refused } = useSyncStatus();
+  const hasEarlier = useHasEarlierLibrary(ownerId);
   const avatar = <IconDisc icon="person" fill={useColors().accentFill} />;
   const openSignIn = (): void => navigation.navigate('SignIn');
 
@@ -53,6 +56,7 @@ export function AccountCard(): ReactElement {
           detail={t('account.sync.refusedHint')}
         />
       )}
+      {hasEarlier && <EarlierRow ownerId={ownerId} />}
       <LeaveRow kind="signOut" leave={signOut} />
       {token !== null && <LeaveRow kind="remove" leave={() => deleteAccount(ownerId)} />}
     </Card>

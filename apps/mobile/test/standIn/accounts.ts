@@ -26,6 +26,12 @@ export function addAccount(email: string, password = PASSWORD): string {
 
 export const expireTokens = () => tokens.clear();
 
+/** As restoring a backup from before they were made does. */
+export function loseAccounts(): void {
+  accounts.clear();
+  tokens.clear();
+}
+
 function openSession(email: string): Session {
   const token = `token-${++serial}`;
   tokens.set(token, email);
@@ -54,7 +60,7 @@ const authCalls: Record<string, Handler> = {
   'POST /auth/oidc': ({ body }) => {
     const email = `${oidcSignInSchema.parse(body).code}@provider.example`;
     if (!accounts.has(email)) addAccount(email);
-    return openSession(email);
+    return { ...openSession(email), identity: `subject of ${email}` };
   },
   'POST /auth/password-reset': () => null,
   'PUT /auth/password': ({ body }) => {

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { HOUR_MS } from '@city-guide/core/time';
 import {
   authOptionsSchema,
@@ -104,7 +105,10 @@ const optionalRoutes: Routes = (api, services) => {
     },
     async ({ body }) => {
       if (!provider) throw notOffered('a sign-in provider');
-      return startSession(db, await findOrCreateProviderAccount(db, await provider.identify(body)));
+      const found = await provider.identify(body);
+      const session = await startSession(db, await findOrCreateProviderAccount(db, found));
+      const name = JSON.stringify([found.issuer, found.subject]);
+      return { ...session, identity: createHash('sha256').update(name).digest('base64url') };
     },
   );
 

@@ -14,7 +14,7 @@ import { inBatches } from '../db/transactions';
 import { type Checked, checkRecord, refusal, type SyncRecord, type Verdict } from './check';
 
 /** Records and tombstones of one kind together. Tombstones are kept for good, so they need a bound too. */
-export const MOST_IDS_OF_A_KIND = 50_000;
+const MOST_IDS_OF_A_KIND = 50_000;
 
 /** Each my spot has a favorite, so the two share a limit. */
 export const hardCap = (kind: LibraryKind): number =>

@@ -64,6 +64,16 @@ test('a subject keeps its account when its address changes, and gets a working t
   expect((await clientOf(server.url, second.token).pull()).reset).toBe(true);
 });
 
+test('the identity is the subject’s alone, and outlasts its account', async () => {
+  const first = await signIn();
+  await clientOf(server.url, first.token).send('DELETE', '/auth/account');
+  const again = await signIn();
+  claims = { sub: 'taro' };
+  expect(again.user.id).not.toBe(first.user.id);
+  expect(again.identity).toBe(first.identity);
+  expect((await signIn()).identity).not.toBe(first.identity);
+});
+
 test('an address never links two accounts', async () => {
   const { user, email } = await signUp(server.url);
   const ids = [user.id];

@@ -115,18 +115,13 @@ test('fault 8: three devices converge through lost and repeated requests, wrong 
     await play(account, devices, early);
     await backUp(server.database, backup);
     await play(account, devices, lost);
-    const aheadAtRestore = new Set(outcomes().filter(({ entry }) => timeOf(entry) > Date.now()));
     await restore(server.database, backup);
     await play(account, devices, late);
 
     const library = await expectToConverge(account, devices);
-    // An edit that is stamped afresh can fall below the version it replaced, if the restore has lost that one.
-    const isRestamped = ({ kind, entry }: Version) =>
-      outcomes().some((it) => it.reason === 'future_stamp' && it.kind === kind && it.entry.id === entry.id);
     for (const outcome of outcomes()) {
       seen.add(outcome.reason ?? outcome.status);
-      if (outcome.status === 'accepted' && !(aheadAtRestore.has(outcome) && isRestamped(outcome)))
-        expectKeptOrOvertaken(library, outcome);
+      if (outcome.status === 'accepted') expectKeptOrOvertaken(library, outcome);
     }
   });
   await fc.assert(property, { seed: 20300515, numRuns: 12, endOnFailure: true });
@@ -180,6 +175,27 @@ test('an edit from a clock a year ahead still replaces a version that is a littl
   expect(group!.name).toBe('Second');
   expect(timeOf(group!)).toBeLessThan(Date.now() + 10 * MINUTE);
 });
+
+test.each(['none', 'answer lost'] as const)(
+  'an edit from a clock a year ahead replaces a version that a restore has lost (fault: %s)',
+  async (push) => {
+    const { account, devices } = await threeDevices();
+    const [phone, tablet] = devices;
+    const backup = join(server.database.dataDir, `${randomUUID()}.db`);
+    await expectToConverge(account, devices);
+    await backUp(server.database, backup);
+    phone.skewMs = 5 * MINUTE;
+    phone.edit(EDITS.group(1, 'First'));
+    await phone.sync({ push });
+    await tablet.sync();
+    phone.skewMs = 400 * DAY;
+    for (const name of ['Second', 'Third']) phone.edit(EDITS.group(1, name));
+    await restore(server.database, backup);
+    expect(liveRecords(await expectToConverge(account, devices), 'groups')).toMatchObject([
+      { name: 'Third' },
+    ]);
+  },
+);
 
 test('a full library goes up in one request, and is not sent back by those who receive it', async () => {
   const { account, devices } = await threeDevices();

@@ -12,8 +12,13 @@ export type NewFavorite = PlaceRef & Pick<Favorite, 'name' | 'nameEn'>;
 
 const keyOf = (kind: Favorite['kind'], refId: string): string => `${kind}:${refId}`;
 
+/** Hermes, browsers and Node all have it. */
+declare const TextEncoder: new () => { encode: (text: string) => Uint8Array };
+const utf8 = new TextEncoder();
+
+/** Given text, `v5` encodes it in a loop of its own, which is slow without a JIT. */
 export const favoriteId = (kind: Favorite['kind'], refId: string): string =>
-  v5(keyOf(kind, refId), FAVORITE_NAMESPACE);
+  v5(utf8.encode(keyOf(kind, refId)), FAVORITE_NAMESPACE);
 
 export const spotAsFavorite = ({ id, name, nameEn }: Pick<Spot, 'id' | 'name' | 'nameEn'>): NewFavorite => ({
   kind: 'spot',
@@ -59,20 +64,33 @@ export function favoritesNamed(library: Tables, ids: readonly string[]): Favorit
 export const liveIds = (library: Tables, ids: readonly string[]): string[] =>
   favoritesNamed(library, ids).map(({ id }) => id);
 
-/** Adds those that are not favorites yet: all of them, or none if they do not fit. */
-export function addFavorites(library: Library, places: readonly NewFavorite[], now: number): Library {
-  const missing = new Map<string, NewFavorite>();
-  for (const place of places)
-    if (!findFavorite(library, place.kind, place.refId)) missing.set(keyOf(place.kind, place.refId), place);
-  requireRoom('favorites', liveFavorites(library).length, missing.size);
-  const createdAt = toIso(now);
-  const added = [...missing.values()].map((place) => ({
-    ...place,
-    id: favoriteId(place.kind, place.refId),
-    createdAt,
-  }));
-  return put(library, 'favorites', added, now);
+/**
+ * Makes favorites of the places that are not yet: all of them, or none if they do not fit.
+ * `ids` has the favorite's id for each place, in order.
+ */
+export function ensureFavorites(
+  library: Library,
+  places: readonly NewFavorite[],
+  now: number,
+): { library: Library; ids: string[] } {
+  const [held, createdAt] = [indexOf(library), toIso(now)];
+  const added = new Map<string, Omit<Favorite, 'updatedAt'>>();
+  const ids = places.map(({ kind, refId, name, nameEn }) => {
+    const key = keyOf(kind, refId);
+    const known = held.get(key) ?? added.get(key);
+    if (known) return known.id;
+    const favorite: Omit<Favorite, 'updatedAt'> = { id: favoriteId(kind, refId), kind, refId, createdAt };
+    if (name !== undefined) favorite.name = name;
+    if (nameEn !== undefined) favorite.nameEn = nameEn;
+    added.set(key, favorite);
+    return favorite.id;
+  });
+  requireRoom('favorites', liveFavorites(library).length, added.size);
+  return { library: put(library, 'favorites', [...added.values()], now), ids };
 }
+
+export const addFavorites = (library: Library, places: readonly NewFavorite[], now: number): Library =>
+  ensureFavorites(library, places, now).library;
 
 export type MySpotDraft = Omit<MySpot, 'createdAt' | 'updatedAt' | 'deleted'>;
 

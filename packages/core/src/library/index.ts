@@ -8,3 +8,4 @@ export * from './routes';
 export * from './search';
 export * from './sharing';
 export * from './state';
+export * from './stored';

@@ -14,7 +14,7 @@ export function requireRoom(limit: keyof typeof LIBRARY_LIMITS, held: number, ad
   if (added > 0 && held + added > LIBRARY_LIMITS[limit]) throw new LimitError(limit);
 }
 
-export type TextProblem = 'required' | 'tooLong' | 'unusable';
+type TextProblem = 'required' | 'tooLong' | 'unusable';
 
 /** What is wrong with typed text, by the same rule that the server applies. Outer spaces do not count. */
 export function textProblem(typed: string, limit: number, required = true): TextProblem | undefined {

@@ -10,7 +10,7 @@ import {
   type Spot,
   TEXT_LIMITS,
 } from '../wire';
-import { addFavorites, findFavorite, type NewFavorite, spotAsFavorite } from './favorites';
+import { ensureFavorites, type NewFavorite, spotAsFavorite } from './favorites';
 import { type GroupDraft, saveGroup } from './groups';
 import { textProblem } from './limits';
 import { isAvailable, type SavedPlace } from './places';
@@ -97,7 +97,7 @@ export function decodeGroup(code: string): SharedGroup | 'damaged' | 'oversized'
 }
 
 const samePlaceKey = (place: SharedPlace): string =>
-  `${toDecimetre(place.lat)},${toDecimetre(place.lng)},${place.name}`;
+  `${Math.round(place.lat * 1e6)},${Math.round(place.lng * 1e6)},${place.name}`;
 
 /** Saves a copy of a shared group, whole or not at all. Places that the user has already are not added again. */
 export function saveSharedGroup(
@@ -113,14 +113,15 @@ export function saveSharedGroup(
   const favorites = members.map((member): NewFavorite => {
     if ('id' in member) return spotAsFavorite(member);
     const key = samePlaceKey(member);
-    if (!ownIds.has(key)) {
-      const id = newId();
+    let id = ownIds.get(key);
+    if (id === undefined) {
+      const { name, category, lat, lng } = member;
+      id = newId();
       ownIds.set(key, id);
-      mySpots.push({ ...member, id, memo: '', createdAt });
+      mySpots.push({ id, name, memo: '', category, lat, lng, createdAt });
     }
-    return { kind: 'myspot', refId: ownIds.get(key)! };
+    return { kind: 'myspot', refId: id };
   });
-  const next = addFavorites(put(library, 'mySpots', mySpots, now), favorites, now);
-  const favoriteIds = favorites.map(({ kind, refId }) => findFavorite(next, kind, refId)!.id);
-  return saveGroup(next, { ...group, favoriteIds }, now);
+  const saved = ensureFavorites(put(library, 'mySpots', mySpots, now), favorites, now);
+  return saveGroup(saved.library, { ...group, favoriteIds: saved.ids }, now);
 }

@@ -1,15 +1,5 @@
-import * as z from 'zod';
 import { toIso } from '../time';
-import {
-  favoriteSchema,
-  groupSchema,
-  type LibraryKind,
-  type LibraryRecord,
-  myRouteSchema,
-  mySpotSchema,
-  type Tombstone,
-  tombstoneSchema,
-} from '../wire';
+import type { LibraryKind, LibraryRecord, Tombstone } from '../wire';
 
 /** A record, or what is left of a deleted one. */
 export type Entry<Kind extends LibraryKind = LibraryKind> = LibraryRecord<Kind> | Tombstone;
@@ -19,22 +9,15 @@ export type Tables = { [Kind in LibraryKind]: Record<string, Entry<Kind>> };
 export interface Library extends Tables {
   /** The ids whose latest version the server has not acknowledged. */
   unsent: Record<LibraryKind, string[]>;
+  /** By `recordKey`, the times of the versions that an unsent one has replaced. */
+  replaced?: Record<string, number[]>;
   /** Null until the first sync. */
   cursor: string | null;
+  /** Digests by which an account's holder is known again, should the server lose the account. */
+  holder?: { login: string; check: string };
 }
 
-const tableOf = <Schema extends z.ZodType>(schema: Schema) =>
-  z.record(z.string(), z.union([tombstoneSchema, schema]));
-const ids = z.array(z.string());
-
-export const librarySchema: z.ZodType<Library> = z.object({
-  favorites: tableOf(favoriteSchema),
-  mySpots: tableOf(mySpotSchema),
-  groups: tableOf(groupSchema),
-  routes: tableOf(myRouteSchema),
-  unsent: z.object({ favorites: ids, mySpots: ids, groups: ids, routes: ids }),
-  cursor: z.string().nullable(),
-});
+export const recordKey = (kind: LibraryKind, id: string): string => `${kind}:${id}`;
 
 export const EMPTY_LIBRARY: Library = {
   favorites: {},
@@ -47,10 +30,14 @@ export const EMPTY_LIBRARY: Library = {
 
 /** Every library on the device. One value, so that moving records between owners is one write. */
 export type Libraries = Record<string, Library>;
-export const librariesSchema: z.ZodType<Libraries> = z.record(z.string(), librarySchema);
+
+const ACCOUNT = 'user:';
 
 /** The key of an account's library, or with null the guest's. */
-export const ownerKey = (ownerId: string | null): string => (ownerId === null ? 'guest' : `user:${ownerId}`);
+export const ownerKey = (ownerId: string | null): string => (ownerId === null ? 'guest' : ACCOUNT + ownerId);
+
+export const ownerIdsIn = (libraries: Libraries): string[] =>
+  Object.keys(libraries).flatMap((key) => (key.startsWith(ACCOUNT) ? key.slice(ACCOUNT.length) : []));
 
 export const libraryOf = (libraries: Libraries, ownerId: string | null): Library =>
   libraries[ownerKey(ownerId)] ?? EMPTY_LIBRARY;
@@ -82,12 +69,7 @@ export function liveRecord<Kind extends LibraryKind>(
   return isLive<LibraryRecord<Kind>>(entry) && entry.id === id ? entry : undefined;
 }
 
-/** Later than the version that it replaces, even when the clock has gone back. */
-export function stampAfter(previous: { updatedAt: string } | undefined, now: number): string {
-  return toIso(previous ? Math.max(now, Date.parse(previous.updatedAt) + 1) : now);
-}
-
-export type Unstamped<Kind extends LibraryKind> =
+type Unstamped<Kind extends LibraryKind> =
   Omit<LibraryRecord<Kind>, 'updatedAt'> | Omit<Tombstone, 'updatedAt'>;
 
 /** Stamps the entries, stores them and queues them for the server. Every local change goes through here. */
@@ -100,12 +82,20 @@ export function put<Kind extends LibraryKind>(
   if (entries.length === 0) return library;
   const table = { ...tableIn(library, kind) };
   const unsent = new Set(library.unsent[kind]);
-  const firstStamp = toIso(now);
+  const replaced = { ...library.replaced };
+  const stampNow = toIso(now);
   for (const entry of entries) {
     const { id } = entry as { id: string };
     const previous = table[id];
-    table[id] = { ...entry, updatedAt: previous ? stampAfter(previous, now) : firstStamp } as Entry<Kind>;
+    let updatedAt = stampNow;
+    if (previous) {
+      const [key, time] = [recordKey(kind, id), Date.parse(previous.updatedAt)];
+      replaced[key] = [...(replaced[key] ?? []), time];
+      // Later than the version that it replaces, even when the clock has gone back.
+      if (time >= now) updatedAt = toIso(time + 1);
+    }
+    table[id] = Object.assign({}, entry, { updatedAt }) as Entry<Kind>;
     unsent.add(id);
   }
-  return { ...library, [kind]: table, unsent: { ...library.unsent, [kind]: [...unsent] } };
+  return { ...library, [kind]: table, unsent: { ...library.unsent, [kind]: [...unsent] }, replaced };
 }

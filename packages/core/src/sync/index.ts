@@ -1,3 +1,5 @@
+export * from './compact';
+export * from './earlier';
 export * from './guest';
 export * from './merge';
 export * from './queue';

@@ -29,7 +29,12 @@ export type Role = z.infer<typeof roleSchema>;
 export const userSchema = z.object({ id: z.string(), email: z.string().nullable(), role: roleSchema });
 export type User = z.infer<typeof userSchema>;
 
-export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export const sessionSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  /** After a provider's sign-in: a digest of issuer and subject, which unlike the account's id outlasts a restore. */
+  identity: z.string().optional(),
+});
 export type Session = z.infer<typeof sessionSchema>;
 
 export const authOptionsSchema = z.object({
