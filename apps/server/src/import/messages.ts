@@ -67,6 +67,10 @@ export const fileMessages = {
     en: `The file is not valid JSON, and may have been cut short: ${quote(detail)}`,
     ja: `JSONとして読み込めません。ファイルが途中で切れていないか確認してください（${quote(detail)}）`,
   }),
+  otherEncoding: {
+    en: 'The file is not in UTF-8, UTF-16, Shift_JIS or EUC-JP. Save it as "CSV UTF-8" or XLSX.',
+    ja: '文字コードがUTF-8・UTF-16・Shift_JIS・EUC-JPのいずれでもありません。「CSV UTF-8」またはXLSXで保存してください。',
+  },
   controlCharacter: (line: number): Message => ({
     en: `Line ${line} holds a control character, so the file cannot be read safely as text. Save it as XLSX, or remove the character.`,
     ja: `${line}行目に制御文字があり、テキストとして正しく読み込めません。XLSXで保存するか、その文字を削除してください。`,

@@ -162,6 +162,11 @@ describe('a file is refused with its cause', () => {
     ['cut-off JSON', () => '{"features": [', /not valid JSON/],
     ['GeoJSON under a comment', () => `// shelters\n${collection()}`, /not valid JSON/],
     ['other JSON', () => '[{"name": "A"}]', /not GeoJSON/],
+    [
+      'Windows-1252',
+      () => Buffer.from('name,lat,lng\r\nBar \x96 one,33.5,138\r\n', 'latin1'),
+      /Save it as "CSV UTF-8"/,
+    ],
     ['a control character', () => CLEAN.replace('山', '\x1b'), /Line 3 holds a control character/],
     ['an .xls file', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), /not CSV, XLSX or GeoJSON/],
     ['a PDF', () => '%PDF-1.7', /not CSV, XLSX or GeoJSON/],

@@ -12,17 +12,18 @@ const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 const OLD_OFFICE_SIGNATURE = Buffer.from('d0cf11e0', 'hex');
 const HEAD_CHARACTERS = 1024;
 const JSON_START = /^\s*(\{|\[\s*\{)|"type"\s*:\s*"FeatureCollection"/;
+/** What a Western Excel's quotes and dashes come out as. A byte order mark rules that out. */
+const MISREAD_PUNCTUATION = /[\x80-\x9f]/;
 
 function readText(bytes: Uint8Array): Table {
-  const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' }).replace(
-    /^\uFEFF+/,
-    '',
-  );
+  const decoded = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
+  const text = decoded.replace(/^\uFEFF+/, '');
   const head = text.slice(0, HEAD_CHARACTERS);
   if (head.startsWith('%PDF')) throw new FileError(fileMessages.notText);
   const control = text.search(UNREADABLE_CONTROL);
   if (control >= 0)
     throw new FileError(fileMessages.controlCharacter(text.slice(0, control).split('\n').length));
+  if (text === decoded && MISREAD_PUNCTUATION.test(text)) throw new FileError(fileMessages.otherEncoding);
   return JSON_START.test(head) ? readGeoJson(text) : readCsv(text);
 }
 
