@@ -3,10 +3,9 @@ import { Writable } from 'node:stream';
 import { emailSchema, passwordSchema } from '@city-guide/core/wire';
 import { Command } from 'commander';
 import type * as z from 'zod';
-import { addEditor, listEditors, removeEditor } from '../admin/editors';
+import type * as Editors from '../admin/editors';
 import type { Database } from '../db/database';
 import { CommandError } from '../errors';
-import { openServices } from '../services';
 import { type CityOptions, toServiceOptions, withCityOptions } from './cityOptions';
 
 function checked(schema: z.ZodType<string>, value: string): string {
@@ -28,9 +27,13 @@ async function readPassword(): Promise<string> {
   return first.value;
 }
 
-async function withDatabase<T>(options: CityOptions, work: (db: Database) => Promise<T>): Promise<T> {
+async function withEditors<T>(
+  options: CityOptions,
+  work: (editors: typeof Editors, db: Database) => Promise<T>,
+): Promise<T> {
+  const [editors, { openServices }] = await Promise.all([import('../admin/editors'), import('../services')]);
   const { db } = await openServices(await toServiceOptions(options));
-  return work(db).finally(() => db.destroy());
+  return work(editors, db).finally(() => db.destroy());
 }
 
 const add = withCityOptions(new Command('add'))
@@ -39,7 +42,7 @@ const add = withCityOptions(new Command('add'))
   .action(async (address: string, options: CityOptions) => {
     const email = checked(emailSchema, address);
     const password = checked(passwordSchema, await readPassword());
-    await withDatabase(options, (db) => addEditor(db, { email, password }));
+    await withEditors(options, ({ addEditor }, db) => addEditor(db, { email, password }));
     console.log(`${email} can now sign in at /admin with that password.`);
   });
 
@@ -48,7 +51,7 @@ const remove = withCityOptions(new Command('remove'))
   .argument('<email>')
   .action(async (address: string, options: CityOptions) => {
     const email = checked(emailSchema, address);
-    if (!(await withDatabase(options, (db) => removeEditor(db, email))))
+    if (!(await withEditors(options, ({ removeEditor }, db) => removeEditor(db, email))))
       throw new CommandError(`${email} is not an editor. "editor list" shows who is.`);
     console.log(`${email} is no longer an editor.`);
   });
@@ -56,7 +59,8 @@ const remove = withCityOptions(new Command('remove'))
 const list = withCityOptions(new Command('list'))
   .description("print the editors' addresses")
   .action(async (options: CityOptions) => {
-    for (const email of await withDatabase(options, listEditors)) console.log(email);
+    for (const email of await withEditors(options, ({ listEditors }, db) => listEditors(db)))
+      console.log(email);
   });
 
 export const editorCommand = new Command('editor')

@@ -4,7 +4,6 @@ import { Kysely } from 'kysely';
 import { CommandError, reasonOf } from '../errors';
 import { claimMeta, readMeta, writeMeta } from './meta';
 import { migrate } from './migrate';
-import { postgresDialect } from './postgres';
 import type { Database, Tables } from './schema';
 import { sqliteDialect } from './sqlite';
 import { isSqliteBusy } from './sqliteHandle';
@@ -22,11 +21,12 @@ export const sqlitePath = (dataDir: string): string => join(dataDir, 'city.db');
 
 export const connectSqlite = (path: string): Database => new Kysely<Tables>({ dialect: sqliteDialect(path) });
 
-function connectPostgres(url: string): Database {
+async function connectPostgres(url: string): Promise<Database> {
   if (!/^postgres(ql)?:\/\//.test(url))
     throw new CommandError(
       'DATABASE_URL must start with postgres://. Correct it, or unset it to use SQLite.',
     );
+  const { postgresDialect } = await import('./postgres');
   return new Kysely<Tables>({ dialect: postgresDialect(url) });
 }
 
@@ -44,7 +44,7 @@ async function claimForCity(db: Database, city: City): Promise<void> {
 
 /** Opens a city's database, and creates or migrates it as needed. */
 export async function openDatabase({ dataDir, url, city }: DatabaseOptions): Promise<Database> {
-  const db = url ? connectPostgres(url) : connectSqlite(sqlitePath(dataDir));
+  const db = url ? await connectPostgres(url) : connectSqlite(sqlitePath(dataDir));
   try {
     await migrate(db);
     await claimForCity(db, city);

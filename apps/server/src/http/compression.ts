@@ -1,4 +1,4 @@
-import { gzipSync } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
 import compress from '@fastify/compress';
 import type { FastifyRequest } from 'fastify';
 import type { Api } from './api';
@@ -15,12 +15,12 @@ export const acceptsGzip = ({ headers }: Pick<FastifyRequest, 'headers'>): boole
   GZIP_NOT_REFUSED.test(headers['accept-encoding'] ?? '');
 
 export async function compressAnswers(api: Api): Promise<void> {
+  // A text is compressed in one call. The plugin, which takes files, would make a chain of streams for each.
   api.addHook('onSend', (request, reply, payload, done) => {
-    const isSmallText =
-      typeof payload === 'string' && payload.length >= THRESHOLD && payload.length <= MOST_INLINE;
-    if (!isSmallText || !acceptsGzip(request)) return done();
+    if (typeof payload !== 'string' || payload.length < THRESHOLD || !acceptsGzip(request)) return done();
     reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
-    done(null, gzipSync(payload, QUICK));
+    if (payload.length <= MOST_INLINE) done(null, gzipSync(payload, QUICK));
+    else gzip(payload, done);
   });
   await api.register(compress, {
     encodings: ['br', 'gzip'],

@@ -17,7 +17,8 @@ const settingsSchema = z.object({
 
 /** Calls at once. A table of times costs as much as dozens of routes, so tables stand in a line of their own. */
 const AT_ONCE = {
-  local: { routes: 2 * THREADS, tables: SLOW_WORK_THREADS },
+  // Enough to keep the threads at work through a long turn of the event loop, and few enough that a file is soon read.
+  local: { routes: 16 * THREADS, tables: SLOW_WORK_THREADS },
   remote: { routes: 64, tables: 8 },
 };
 

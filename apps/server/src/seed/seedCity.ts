@@ -1,8 +1,6 @@
 import { saveContent } from '../content/store';
 import { claimMeta, readMeta } from '../db/meta';
 import { inTurn } from '../db/transactions';
-import { importFile } from '../import/importFile';
-import { readOsm } from '../osm/readOsm';
 import { spotsFromOsm } from '../osm/spotsFromOsm';
 import type { Services } from '../services';
 import { seedContent } from './seedContent';
@@ -15,6 +13,11 @@ const SEEDED = 'seeded';
  */
 export async function seedCity({ db, folder, say }: Pick<Services, 'db' | 'folder' | 'say'>): Promise<void> {
   if (await readMeta(db, SEEDED)) return;
+  // Loaded here, since only a first start needs their libraries.
+  const [{ importFile }, { readOsm }] = await Promise.all([
+    import('../import/importFile'),
+    import('../osm/readOsm'),
+  ]);
   const { city, contentFile, osmFile, seed } = folder;
   const osmSpots = folder.spotsFromOsm ? spotsFromOsm(await readOsm(osmFile), city) : [];
   await inTurn(db, 'seed', async (trx) => {

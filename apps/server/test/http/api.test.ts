@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import type { Routes } from '../../src/http/api';
 import { EMPTY_CITY } from '../data/client';
@@ -8,7 +9,7 @@ const entered = vi.fn();
 
 const probes: Routes = (api) => {
   api.get('/plain', () => ({}));
-  api.get('/large', () => ({ text: 'a'.repeat(5000) }));
+  api.get<{ Params: { size: string } }>('/text/:size', ({ params }) => ({ text: 'あ'.repeat(+params.size) }));
   api.get('/strict', { config: { rateLimit: { max: 1, timeWindow: '1 minute' } } }, () => ({}));
   api.get('/slow', async () => (entered(), await gate, {}));
   api.post('/echo', (request) => request.body);
@@ -149,10 +150,18 @@ test('/health is 503 while the database does not answer', async () => {
   await expect.poll(() => status('/health'), { timeout: 30_000 }).toBe(200);
 });
 
-test('compresses large answers, and lets other origins PUT', async () => {
+test.each([5000, 50_000])('compresses an answer of %i characters for those who accept it', async (size) => {
   const { api } = await start();
-  const large = await api.inject({ url: '/large', headers: { 'accept-encoding': 'gzip' } });
-  expect(large.headers['content-encoding']).toBe('gzip');
+  const ask = (accepted: string) =>
+    api.inject({ url: `/text/${size}`, headers: { 'accept-encoding': accepted } });
+  const [packed, plain] = [await ask('br;q=1.0, gzip;q=0.9'), await ask('identity')];
+  expect(packed.headers['content-encoding']).toBe('gzip');
+  expect(String(gunzipSync(packed.rawPayload))).toBe(plain.body);
+  expect(plain.json().text).toHaveLength(size);
+});
+
+test('lets other origins PUT', async () => {
+  const { api } = await start();
   const headers = { origin: 'http://localhost:8081', 'access-control-request-method': 'PUT' };
   const preflight = await api.inject({ method: 'OPTIONS', url: '/sync', headers });
   expect(preflight.headers['access-control-allow-methods']).toContain('PUT');
