@@ -1,6 +1,9 @@
 #!/usr/bin/env node
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { Command } from 'commander';
 import { CommandError } from './errors';
+import { PACKAGE_ROOT } from './paths';
 
 const COMMANDS = new Map<string, () => Promise<Command>>([
   ['serve', async () => (await import('./commands/serve')).serveCommand],
@@ -12,7 +15,12 @@ const COMMANDS = new Map<string, () => Promise<Command>>([
   ['replay', async () => (await import('./commands/replay')).replayCommand],
 ]);
 
-const program = new Command('city-guide').description('Runs a city guide and looks after its data.');
+const { version } = JSON.parse(readFileSync(join(PACKAGE_ROOT, 'package.json'), 'utf8')) as {
+  version: string;
+};
+const program = new Command('city-guide')
+  .version(version)
+  .description('Runs a city guide and looks after its data.');
 // Only the help needs them all. A command that is named starts without the others' libraries.
 const named = COMMANDS.get(process.argv[2] ?? '');
 for (const load of named ? [named] : COMMANDS.values()) program.addCommand(await load());

@@ -20,5 +20,6 @@ export class CommandError extends Error {}
 export function reasonOf(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
   const { code, syscall, message } = error as NodeJS.ErrnoException;
-  return syscall && code ? code : message.replace(/\s+/g, ' ').trim();
+  // A host name with several addresses fails with a code and no message.
+  return code && (syscall || !message) ? code : message.replace(/\s+/g, ' ').trim();
 }

@@ -26,7 +26,9 @@ export const setupRoutes: Routes = (api, { db, say }) => {
   api.addHook('onListen', async () => {
     if (await hasEditor(db)) return;
     if (!api.hasRoute({ method: 'GET', url: '/admin' }))
-      return say('There is no editor yet. Make one with "city-guide editor add EMAIL".');
+      return say(
+        'There is no editor yet. Make one with "city-guide editor add EMAIL" and the same --city and --data.',
+      );
     const { address, port } = api.server.address() as AddressInfo;
     // The token follows the #, so that it reaches no proxy's log.
     const link = `${urlOf({ host: address, port })}/admin/#/setup?token=${await issueSetupToken(db)}`;

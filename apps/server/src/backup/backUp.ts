@@ -1,20 +1,33 @@
 import { existsSync } from 'node:fs';
 import { chmod, open, rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { connectSqlite, type DatabaseOptions, openDatabase, sqlitePath } from '../db/database';
-import { migrate } from '../db/migrate';
+import { connectPostgres, connectSqlite, type DatabaseOptions, sqlitePath } from '../db/database';
+import { readMeta } from '../db/meta';
+import { migrate, refuseNewerFormat } from '../db/migrate';
 import { copySqliteFile } from '../db/sqliteHandle';
 import { inSnapshot } from '../db/transactions';
 import { CommandError } from '../errors';
 import { copyTables } from './copyTables';
 import { withScratchDir } from './scratch';
 
-async function copyPostgres(options: DatabaseOptions, path: string): Promise<void> {
-  const db = await openDatabase(options);
+const UNDEFINED_TABLE = '42P01';
+
+/** The copy keeps the database's own format, since a backup before an upgrade is the way back from it. */
+async function copyPostgres(url: string, path: string): Promise<void> {
+  const db = await connectPostgres(url);
   const copy = connectSqlite(path);
   try {
-    await migrate(copy);
-    await inSnapshot(db, (snapshot) => copy.transaction().execute((trx) => copyTables(snapshot, trx)));
+    await inSnapshot(db, async (snapshot) => {
+      const format = Number(await readMeta(snapshot, 'format'));
+      refuseNewerFormat(format, 'The database');
+      await migrate(copy, format);
+      await copy.transaction().execute((trx) => copyTables(snapshot, trx));
+    });
+  } catch (error) {
+    if ((error as { code?: string }).code !== UNDEFINED_TABLE) throw error;
+    throw new CommandError(
+      'There is no database of a city at DATABASE_URL. Give the one that the server runs with.',
+    );
   } finally {
     await Promise.all([db.destroy(), copy.destroy()]);
   }
@@ -39,7 +52,7 @@ export async function backUp(options: DatabaseOptions, file: string): Promise<vo
     );
   await withScratchDir(dirname(file), async (dir) => {
     const source = sqlitePath(options.url ? dir : options.dataDir);
-    if (options.url) await copyPostgres(options, source);
+    if (options.url) await copyPostgres(options.url, source);
     const whole = join(dir, 'backup.db');
     copySqliteFile(source, whole);
     await chmod(whole, 0o600);

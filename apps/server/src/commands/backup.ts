@@ -8,6 +8,8 @@ export const backupCommand = withCityOptions(new Command('backup'))
   .argument('<file>', 'the file to create')
   .action(async (file: string, options: CityOptions) => {
     const { backUp } = await import('../backup/backUp');
-    await runDatabaseTask('backup', options, (database) => backUp(database, resolve(file)));
-    console.log(`Backed up to ${resolve(file)}`);
+    await runDatabaseTask('backup', options, async (database, name) => {
+      await backUp(database, resolve(file));
+      console.log(`Backed up ${name} to ${resolve(file)}`);
+    });
   });

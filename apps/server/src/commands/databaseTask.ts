@@ -4,19 +4,21 @@ import { CommandError, reasonOf } from '../errors';
 import { type CityOptions, toServiceOptions } from './cityOptions';
 
 /** Runs a task on a city's database without seeding it. Any failure, such as a full disk, becomes one line. */
-export async function runDatabaseTask<T>(
-  name: string,
+export async function runDatabaseTask(
+  verb: string,
   options: CityOptions,
-  task: (database: DatabaseOptions) => Promise<T>,
-): Promise<T> {
+  task: (database: DatabaseOptions, name: string) => Promise<void>,
+): Promise<void> {
+  const { sqlitePath } = await import('../db/database');
   const { cityDir, dataDir, env } = await toServiceOptions(options);
   const { city } = await readCityFolder(cityDir);
+  const database = { dataDir, url: env.DATABASE_URL, city };
   try {
-    return await task({ dataDir, url: env.DATABASE_URL, city });
+    await task(database, database.url ? 'the PostgreSQL database' : sqlitePath(dataDir));
   } catch (error) {
     if (error instanceof CommandError) throw error;
     throw new CommandError(
-      `The ${name} failed (${reasonOf(error)}), and nothing was changed. Mend that and run it again.`,
+      `The ${verb} failed (${reasonOf(error)}), and nothing was changed. Mend that and run it again.`,
     );
   }
 }

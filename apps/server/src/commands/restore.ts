@@ -8,7 +8,13 @@ export const restoreCommand = withCityOptions(new Command('restore'))
   .argument('<file>', 'a file that the backup command wrote')
   .action(async (file: string, options: CityOptions) => {
     const { restore } = await import('../backup/restore');
-    const kept = await runDatabaseTask('restore', options, (database) => restore(database, resolve(file)));
-    console.log(`Restored ${resolve(file)}. Phones will sync afresh.`);
-    if (kept) console.log(`What it replaced is kept in ${kept}`);
+    await runDatabaseTask('restore', options, async (database, name) => {
+      const kept = await restore(database, resolve(file));
+      console.log(`Restored ${resolve(file)} into ${name}. Phones will sync afresh.`);
+      console.log(
+        kept
+          ? `What it replaced is kept in ${kept}`
+          : 'That database was new. If you meant another, give the --data and DATABASE_URL that the server runs with.',
+      );
+    });
   });

@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { City } from '@city-guide/core/wire';
 import { Kysely } from 'kysely';
@@ -21,13 +22,20 @@ export const sqlitePath = (dataDir: string): string => join(dataDir, 'city.db');
 
 export const connectSqlite = (path: string): Database => new Kysely<Tables>({ dialect: sqliteDialect(path) });
 
-async function connectPostgres(url: string): Promise<Database> {
+export async function connectPostgres(url: string): Promise<Database> {
   if (!/^postgres(ql)?:\/\//.test(url))
     throw new CommandError(
       'DATABASE_URL must start with postgres://. Correct it, or unset it to use SQLite.',
     );
   const { postgresDialect } = await import('./postgres');
   return new Kysely<Tables>({ dialect: postgresDialect(url) });
+}
+
+/** SQLite would let every user of the machine read a new file. Its WAL takes the file's permissions. */
+async function createPrivately(path: string): Promise<void> {
+  await writeFile(path, '', { flag: 'wx', mode: 0o600 }).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EEXIST') throw error;
+  });
 }
 
 async function claimForCity(db: Database, city: City): Promise<void> {
@@ -46,14 +54,14 @@ async function claimForCity(db: Database, city: City): Promise<void> {
 export async function openDatabase({ dataDir, url, city }: DatabaseOptions): Promise<Database> {
   const db = url ? await connectPostgres(url) : connectSqlite(sqlitePath(dataDir));
   try {
+    if (!url) await createPrivately(sqlitePath(dataDir));
     await migrate(db);
     await claimForCity(db, city);
     return db;
   } catch (error) {
     await db.destroy();
     if (error instanceof CommandError) throw error;
-    // A host name with several addresses fails with a code and no message.
-    const reason = reasonOf(error) || (error as NodeJS.ErrnoException).code;
+    const reason = reasonOf(error);
     if (isSqliteBusy(error))
       throw new CommandError(
         `Another process is writing to ${sqlitePath(dataDir)}. Try again once it has finished.`,

@@ -17,12 +17,12 @@ export function refuseNewerFormat(version: number, what: string): void {
 }
 
 /**
- * Brings the database to this release's format in one transaction, under a lock. Kysely's own migrator
+ * Brings the database to a format, by default this release's, in one transaction, under a lock. Kysely's own migrator
  * takes neither on SQLite, so that two processes starting together could both migrate.
  */
-export async function migrate(db: Database): Promise<void> {
+export async function migrate(db: Database, target = FORMAT_VERSION): Promise<void> {
   // A start with nothing to do takes no lock, and so need not wait for an import. A new database has no table to read.
-  if (Number(await readMeta(db, 'format').catch(() => undefined)) === FORMAT_VERSION) return;
+  if (Number(await readMeta(db, 'format').catch(() => undefined)) === target) return;
   await inTurn(db, 'migrate', async (trx) => {
     await trx.schema
       .createTable('meta')
@@ -32,8 +32,8 @@ export async function migrate(db: Database): Promise<void> {
       .execute();
     const version = Number((await readMeta(trx, 'format')) ?? 0);
     refuseNewerFormat(version, 'The database');
-    if (version === FORMAT_VERSION) return;
-    for (const migration of MIGRATIONS.slice(version)) await migration(trx);
-    await writeMeta(trx, 'format', String(FORMAT_VERSION));
+    if (version >= target) return;
+    for (const migration of MIGRATIONS.slice(version, target)) await migration(trx);
+    await writeMeta(trx, 'format', String(target));
   });
 }

@@ -8,7 +8,8 @@ import { TABLES } from '../../src/backup/copyTables';
 import { restore } from '../../src/backup/restore';
 import { saveContent } from '../../src/content/store';
 import { connectSqlite, type Database } from '../../src/db/database';
-import { writeMeta } from '../../src/db/meta';
+import { readMeta, writeMeta } from '../../src/db/meta';
+import { databaseEnv, dropDatabase } from '../testDatabase';
 import { clientOf, PASSWORD, signUp } from './client';
 import { type DataServer, startDataServer } from './dataServer';
 import { coupon, group, spot, times, use } from './records';
@@ -128,8 +129,14 @@ test.each<[string, () => unknown, RegExp]>([
 test('a backup overwrites no file, and does not invent a database', async () => {
   writeFileSync(file, 'precious');
   await expect(backUp(server.database, file)).rejects.toThrow(/already exists/);
-  await expect(backUp({ ...server.database, url: '', dataDir: dir }, `${file}2`)).rejects.toThrow(
-    /no database/,
-  );
+  const unused = { ...server.database, url: (await databaseEnv(dir)).DATABASE_URL, dataDir: dir };
+  await expect(backUp(unused, `${file}2`).finally(() => dropDatabase(dir))).rejects.toThrow(/no database/);
   expect(readFileSync(file, 'utf8')).toBe('precious');
+});
+
+test("a backup by a newer release leaves the database, and the copy, in the older one's format", async () => {
+  await writeMeta(server.db, 'format', '1');
+  await backUp(server.database, file);
+  expect(await readMeta(server.db, 'format')).toBe('1');
+  await editBackup(async (copy) => expect(await readMeta(copy, 'format')).toBe('1'));
 });

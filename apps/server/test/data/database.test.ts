@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
@@ -89,5 +89,12 @@ test('a start does not wait for another process that is writing', async () => {
     expect(await readMeta(other, 'city')).toBe(options.city.id);
     await other.destroy();
   });
+  await db.destroy();
+});
+
+test('only its owner may read a SQLite database', async () => {
+  const db = await openDatabase({ ...options, url: '' });
+  for (const ending of ['', '-wal'])
+    expect(statSync(sqlitePath(options.dataDir) + ending).mode & 0o077).toBe(0);
   await db.destroy();
 });
