@@ -57,3 +57,52 @@ test('a coupon used with no signal reaches the server after a restart', async ({
   await page.context().setOffline(false);
   await expect(shown(page, 'Confirmed')).toBeVisible();
 });
+
+test('a second tab follows a use: its question spends nothing, and it reopens the same proof', async ({
+  page,
+  context,
+}) => {
+  const other = await context.newPage();
+  await other.goto('/notices/coupon-coffee');
+  await button(other, 'Use coupon').click();
+  await page.goto('/notices/coupon-coffee');
+  await spendCoupon(page);
+  await button(other, 'Use now').click();
+  await expect(shown(other, 'This coupon cannot be used now.')).toBeVisible();
+  await expect(button(other, 'Already used')).toBeDisabled();
+  await button(other, 'Show again').click();
+  await expect(other).toHaveURL(page.url());
+  await other.goto('/coupons/history');
+  await expect(shown(other, 'Confirmed')).toHaveCount(1);
+});
+
+test('a device whose records were wiped is refused by the server, and loses the code', async ({ page }) => {
+  await page.goto('/notices/coupon-coffee');
+  const answer = page.waitForResponse('**/redemptions');
+  await spendCoupon(page);
+  await answer;
+  // As after reinstalling on iOS, where the keychain keeps the device's id.
+  await page.goto('/health');
+  await page.evaluate(() => localStorage.removeItem('user:redemptions'));
+  await page.goto('/notices/coupon-coffee');
+  await button(page, 'Use coupon').click();
+  await button(page, 'Use now').click();
+  await expect(shown(page, 'This coupon cannot be used')).toBeVisible();
+  await expect(page.getByText(CODE)).toHaveCount(0);
+  await expectAccessible(page);
+});
+
+test('on a small phone the clerk sees the proof without scrolling, and the console stays clean', async ({
+  page,
+}) => {
+  const logged: string[] = [];
+  page.on('console', (message) => logged.push(message.text()));
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/notices');
+  await expectAccessible(page);
+  await button(page, /off a coffee/).click();
+  await spendCoupon(page);
+  for (const part of [page.getByRole('timer'), shown(page, CODE), shown(page, /^お店の方へ/)])
+    await expect(part).toBeInViewport({ ratio: 1 });
+  expect(logged).toEqual([]);
+});

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { newId } from '@/utils/newId';
+import { inTurnWithTabs } from '@/utils/otherTabs';
 import { readSecret, writeSecret } from '@/utils/secrets';
 
 const KEY = 'deviceId';
@@ -17,7 +18,8 @@ async function readOrCreate(): Promise<string> {
 /** A random id, made on first use. Callers at the same moment share one lookup, and so one id. */
 export function getDeviceId(): Promise<string> {
   const pending =
-    useLookup.getState().pending ?? readOrCreate().finally(() => useLookup.setState({ pending: null }));
+    useLookup.getState().pending ??
+    inTurnWithTabs(readOrCreate).finally(() => useLookup.setState({ pending: null }));
   useLookup.setState({ pending });
   return pending;
 }
