@@ -249,6 +249,16 @@ describe('a my route', () => {
     );
   });
 
+  test('ended halfway, starts again at the stop that was next', async () => {
+    await openLink(`directions?myRouteId=${id}&start=true`);
+    await wait();
+    await go([0, 0], [80, 0], 5);
+    await tap('Next: Pond');
+    await tap('End');
+    await tap('Start');
+    expect(screen.getByText('2/3 Pond')).toBeOnTheScreen();
+  });
+
   test('shows a leg from its stop, and guides it from where the user is', async () => {
     await openLink(`directions?myRouteId=${id}&leg=1`);
     await wait();

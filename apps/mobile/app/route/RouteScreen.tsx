@@ -38,6 +38,12 @@ export function RouteScreen({ route: { params = {} } }: StaticScreenProps<Params
     if (start && (autoStarted || trip)) navigation.setParams({ start: undefined } as never);
   }, [autoStarted, start, trip, navigation]);
 
+  // So that ending a my route halfway leaves its current leg on the screen, ready to be started again.
+  const currentLeg = goal.myRouteId && trip?.stopsBefore ? trip.stopsBefore - 1 : leg;
+  useEffect(() => {
+    if (currentLeg !== leg) navigation.setParams({ leg: currentLeg } as never);
+  }, [currentLeg, leg, navigation]);
+
   if (trip)
     return <RouteStage guiding legs={trip.legs} header={<TripHeader />} panel={<TripPanel trip={trip} />} />;
   if (target) {

@@ -1,19 +1,15 @@
 import { settledCoverM } from '@city-guide/core/guidance';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/IconButton';
 import { CityMap } from '@/components/map/CityMap';
 import type { MapCamera } from '@/components/map/types';
 import { radius, shadow, size, space } from '@/constants/theme';
 import { useCity } from '@/hooks/useCityContent';
 import { useColors } from '@/hooks/useTheme';
-import { useLocation } from '@/stores/locationStore';
-import { useRoutePreferences } from '@/stores/routePreferences';
 import type { Leg } from '@/stores/savedTrip';
 import { useTrip } from '@/stores/tripStore';
-import { setMuted } from '@/stores/tripVoice';
+import { AimButtons, MuteButton } from './MapButtons';
 import { coverUpTo, extentOf, FRESH_COVER, linesOf, pinsOf, TRAVELLER } from './tripMap';
 import { useRouteCamera } from './useRouteCamera';
 
@@ -30,7 +26,6 @@ interface RouteStageProps {
 
 /** The Route screen's map, which stays in place from planning to arrival, and what floats over it. */
 export function RouteStage({ legs, guiding = false, header, panel }: RouteStageProps): ReactElement {
-  const { t } = useTranslation();
   const colors = useColors();
   const safe = useSafeAreaInsets();
   const city = useCity();
@@ -40,8 +35,6 @@ export function RouteStage({ legs, guiding = false, header, panel }: RouteStageP
   const [aim, setAim] = useRouteCamera(camera, { legs, guiding, insets: { top, bottom } });
   const { height } = useWindowDimensions();
   const aheadPoints = guiding && aim === 'user' ? LOOK_AHEAD * Math.max(0, height - top - bottom) : 0;
-  const located = useLocation(({ position }) => position !== null);
-  const muted = useRoutePreferences((preferences) => preferences.muted);
   const coveredM = useTrip(({ guidance }) => (guiding && guidance ? settledCoverM(guidance) : 0));
   const pins = useMemo(() => pinsOf(legs), [legs]);
   const lines = useMemo(() => [...linesOf(legs), ...coverUpTo(coveredM)], [legs, coveredM]);
@@ -59,46 +52,26 @@ export function RouteStage({ legs, guiding = false, header, panel }: RouteStageP
         <CityMap
           ref={camera}
           initialFit={firstView}
-          insets={{ top: top + aheadPoints, bottom }}
+          insets={{ top: top + aheadPoints, bottom, right: guiding ? size.touch + space.md : 0 }}
           pins={pins}
           lines={lines}
           user={guiding ? TRAVELLER : undefined}
           liveLines={guiding ? FRESH_COVER : undefined}
           onUserMove={() => setAim('free')}
+          controls={
+            <AimButtons
+              aim={aim}
+              onAim={setAim}
+              style={
+                guiding
+                  ? { bottom: bottom + space.md + size.touch + space.sm }
+                  : [styles.besideHeader, { top: top - size.touch }]
+              }
+            />
+          }
         />
       )}
-      <View
-        style={[
-          styles.buttons,
-          guiding ? { bottom: bottom + space.md } : [styles.besideHeader, { top: top - size.touch }],
-        ]}
-      >
-        {guiding && (
-          <IconButton
-            floating
-            icon={muted ? 'volume-mute' : 'volume-high'}
-            label={t(muted ? 'guidance.unmute' : 'guidance.mute')}
-            onPress={() => setMuted(!muted)}
-          />
-        )}
-        {aim !== 'whole' && (
-          <IconButton
-            floating
-            icon="map-outline"
-            label={t('route.overview')}
-            onPress={() => setAim('whole')}
-          />
-        )}
-        {located && aim !== 'user' && (
-          <IconButton
-            floating
-            icon="locate"
-            color={guiding ? 'accent' : 'text'}
-            label={t('route.recenter')}
-            onPress={() => setAim('user')}
-          />
-        )}
-      </View>
+      {guiding && <MuteButton bottom={bottom + space.md} />}
       <View
         style={[styles.panel, shadow, { backgroundColor: colors.card, paddingBottom: safe.bottom }]}
         onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)}
@@ -120,9 +93,8 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
-  buttons: { position: 'absolute', right: space.md, gap: space.sm, pointerEvents: 'box-none' },
   // Clear of the framed route, whose ends lie in the corners.
-  besideHeader: { flexDirection: 'row', zIndex: 2 },
+  besideHeader: { flexDirection: 'row' },
   panel: {
     position: 'absolute',
     left: 0,
