@@ -30,6 +30,7 @@ export const guidance = defineTexts(
     compass: { n: '北', ne: '北東', e: '東', se: '南東', s: '南', sw: '南西', w: '西', nw: '北西' },
     crossing: '横断歩道を渡ります',
     then: 'その先',
+    stretch: '{{distance}}進む',
     say: {
       along: '{{street}}を{{action}}',
       onto: '{{action}}。{{street}}に入ります',
@@ -113,6 +114,7 @@ export const guidance = defineTexts(
     },
     crossing: 'Use the crosswalk',
     then: 'Then',
+    stretch: 'Go {{distance}}',
     say: {
       along: '{{action}} on {{street}}',
       onto: '{{action}} onto {{street}}',

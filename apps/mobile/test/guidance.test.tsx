@@ -41,6 +41,10 @@ test('a trip shows, says and taps out each turn once, and its arrival leads back
   expect(screen.getByText('5 min')).toBeOnTheScreen();
   expect(screen.getByText('350 m · arrive 12:05')).toBeOnTheScreen();
 
+  await tap('Steps');
+  expect(screen.getByText('Castle Street · Go 150 m')).toBeOnTheScreen();
+  await tap('Close');
+
   jest.mocked(impactAsync).mockClear();
   await go([0, 0], [200, 0]);
   expect(impactAsync).toHaveBeenCalledTimes(2);

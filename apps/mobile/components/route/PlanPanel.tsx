@@ -45,16 +45,13 @@ export function PlanPanel({ target, plan }: PlanPanelProps): ReactElement {
   ) : (
     trip && (
       <>
-        <StepsButton
-          legs={nextLegs(trip.legs)}
-          style={[styles.steps, origin.status === 'cityStart' && styles.wide]}
-        />
+        <StepsButton legs={nextLegs(trip.legs)} alone={origin.status === 'cityStart'} />
         {origin.status !== 'cityStart' && (
           <Button
             icon="navigate"
             label={t('route.start')}
             onPress={() => beginTrip(trip)}
-            style={styles.wide}
+            style={styles.start}
           />
         )}
       </>
@@ -109,7 +106,6 @@ function ModeDetails({ target, plan: { mode, results, parking, trip } }: PlanPan
 }
 
 const styles = StyleSheet.create({
-  steps: { width: size.row, height: 'auto', minHeight: size.field },
-  wide: { flex: 1 },
+  start: { flex: 1 },
   option: { minHeight: size.touch, paddingHorizontal: 0, paddingVertical: 0 },
 });

@@ -43,6 +43,7 @@ const numberOf = (index: number, stage: Cue['stage']): number =>
   index * STAGES.length + STAGES.indexOf(stage);
 
 export const NOTHING_CUED = -1;
+export const DEPARTURE_CUED = numberOf(0, 'now');
 
 function stageAt(course: Course, distanceM: number, speedMps: number): Cue['stage'] | null {
   const [soonM, nowM] = [leadM(course, 'soon', speedMps), leadM(course, 'now', speedMps)];

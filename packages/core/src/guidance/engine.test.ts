@@ -235,6 +235,19 @@ test('a new route is followed at once', () => {
   expect(events).toMatchObject([{ cue: { step: { maneuver: 'depart' } } }]);
 });
 
+test('a rerouted driver hears the next turn, and a direction only if it is not the way they are going', () => {
+  const fixes = traceThrough(cornersOf('0,0 0,100 300,100'), { speedMps: 8 }).slice(0, 21);
+  const { last } = run(startOn(routeThrough(ELL, 'car'), 'car'), fixes);
+  const firstCue = (shape: string) => {
+    const route = routeThrough(cornersOf(shape), 'car');
+    return changeCourse(last, toCourse(route, 'car', endOf(route))).events;
+  };
+  expect(firstCue('60,100 200,100 200,200')).toMatchObject([
+    { cue: { stage: 'soon', step: { maneuver: 'left' } } },
+  ]);
+  expect(firstCue('60,100 60,200 200,200')).toMatchObject([{ cue: { step: { maneuver: 'depart' } } }]);
+});
+
 test('whatever the fixes, progress stays on the route, and no cue or arrival comes twice', () => {
   const reading = (max: number) => fc.option(fc.double({ min: 0, max, noNaN: true }));
   const glitch = fc.record({

@@ -1,9 +1,9 @@
 import { ARRIVED_WITHIN_M, type Course } from './course';
-import { type Cue, dueCue, NOTHING_CUED } from './cues';
+import { type Cue, DEPARTURE_CUED, dueCue, NOTHING_CUED } from './cues';
 import { type Estimate, estimateFrom, isEchoFree } from './estimate';
 import type { Fix } from './fix';
-import { onEarth } from './path';
-import { between, length, offsetFrom, type Vector } from './plane';
+import { directionOf, onEarth } from './path';
+import { between, dot, length, offsetFrom, type Vector } from './plane';
 import { startTracking, track, type Tracking } from './tracking';
 
 export type Ending = 'arrived' | 'routeEnded';
@@ -32,6 +32,7 @@ export interface Bookmark {
   ending: Ending | null;
 }
 
+const UNDER_WAY_MPS = 3;
 const PASSED_BY_M = 6;
 const TURNED_BACK_M = 15;
 const END_WITHIN_M = 20;
@@ -148,5 +149,12 @@ export function changeCourse({ course: old, estimate, speedMps }: Guidance, cour
   const state = { ...startGuidance(course), speedMps };
   if (!estimate) return { state, events: [] };
   const carried = (point: Vector): Vector => offsetFrom(course.path.origin, onEarth(old.path, point));
-  return moveOn(state, { ...estimate, at: carried(estimate.at), lastFix: carried(estimate.lastFix) }, 0);
+  // "Head north" means nothing to a driver who is doing just that, and would hold up the next turn.
+  const underWay = dot(estimate.velocity, directionOf(course.path, 0, 20)) > UNDER_WAY_MPS;
+  const cued = course.mode === 'car' && underWay ? DEPARTURE_CUED : state.cued;
+  return moveOn(
+    { ...state, cued },
+    { ...estimate, at: carried(estimate.at), lastFix: carried(estimate.lastFix) },
+    0,
+  );
 }
