@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { isDatabaseAway } from '../src/db/away';
 import { readMeta, writeMeta } from '../src/db/meta';
-import { signUp } from '../test/data/client';
+import { clientOf, signUp } from '../test/data/client';
 import { group, use } from '../test/data/records';
 import { type Deployment, newDeployment } from './instances';
 
@@ -109,4 +109,13 @@ test('a write that follows a stall of the network is really committed', async ()
   await expect(cutShort).rejects.toSatisfy(isDatabaseAway);
   relay.stall(false);
   expect(await readMeta(db, 'after')).toBe('kept');
+});
+
+test('SIGTERM ends a server whose database has stopped answering', async () => {
+  const server = await deployment.start({ DATABASE_URL: `${relay.url}&query_timeout=600000` });
+  await clientOf(server.url).content();
+  relay.stall(true);
+  expect((await fetch(`${server.url}/health`)).status).toBe(503);
+  await server.stop();
+  relay.stall(false);
 });

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { saveContent } from '../src/content/store';
 import type { Database } from '../src/db/database';
+import { savePhoto } from '../src/photos/store';
 import { type Client, clientOf, newEmail, PASSWORD, signUp } from '../test/data/client';
 import { coupon, favorite, fromNow, group, HOUR, spot, times, use } from '../test/data/records';
 import { DATABASES, type Deployment, newDeployment } from './instances';
@@ -42,6 +43,18 @@ describe.each(DATABASES)('two instances, started together on a new %s database',
 
   test('migrate it once, and serve one feed', async () => {
     expect(await via(1).content((await via(0).content()).cursor)).toMatchObject({ reset: false });
+  });
+
+  test('serve the same photo', async () => {
+    const path = await savePhoto(
+      db,
+      Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="4" height="3"/>'),
+    );
+    const [first, second] = await Promise.all(
+      urls.map(async (url) => Buffer.from(await (await fetch(url + path)).arrayBuffer())),
+    );
+    expect(first!.toString('latin1', 8, 12)).toBe('WEBP');
+    expect(second).toEqual(first);
   });
 
   test('miss none of 1,000 rows from eight writers', async () => {

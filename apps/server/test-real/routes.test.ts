@@ -2,6 +2,12 @@ import { distanceM, isWithin, toLatLng } from '@city-guide/core/geo';
 import { contentFeedSchema, routeSchema, TRAVEL_MODES } from '@city-guide/core/wire';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { median } from '../../../bench/support/measure';
+import { readCityFolder } from '../src/city/cityFolder';
+import { positionParam } from '../src/http/position';
+import { findRoute } from '../src/routing/router';
+import { localEngine, openActor } from '../src/routing/valhalla/localEngine';
+import { routeRequest } from '../src/routing/valhalla/requests';
+import { toRoute } from '../src/routing/valhalla/toRoute';
 import { type ServerProcess, spawnServer } from '../test/serverProcess';
 import { REAL_CITIES, realCityDir, referencePairs } from './realCities';
 
@@ -28,6 +34,16 @@ describe.each(REAL_CITIES)('%s', (name) => {
     expect(short.length / ratios.length).toBeGreaterThanOrEqual(LIMITS[mode].share);
     expect(Math.abs(median(ratios.map(({ distance }) => distance)) - 1)).toBeLessThanOrEqual(0.05);
     expect(Math.abs(median(ratios.map(({ time }) => time)) - 1)).toBeLessThanOrEqual(0.25);
+  });
+
+  test('the cheaper first request finds what the thorough one does', async () => {
+    const folder = await readCityFolder(realCityDir(name));
+    const engine = localEngine(await openActor({ folder, dataDir: server.dataDir, say: () => {} }));
+    for (const { from, to, mode } of referencePairs(name)) {
+      const trip = { from: positionParam.parse(from), to: positionParam.parse(to), mode };
+      const thorough = toRoute((await engine('route', routeRequest(trip))).trip.legs[0]);
+      expect(await findRoute(engine, trip)).toEqual(thorough);
+    }
   });
 
   test('serves its shops, sights and shelters', async () => {

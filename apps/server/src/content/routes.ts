@@ -1,7 +1,7 @@
 import type {} from '@fastify/compress';
 import { contentFeedSchema } from '@city-guide/core/wire';
 import * as z from 'zod';
-import type { Routes } from '../http/api';
+import { countedApart, type Routes } from '../http/api';
 import { acceptsGzip } from '../http/compression';
 import { FeedCache } from './feedCache';
 
@@ -10,6 +10,7 @@ export const contentRoutes: Routes = (api, { db, folder }) => {
   api.get(
     '/content',
     {
+      config: countedApart,
       compress: false,
       schema: {
         summary: 'Published content: all of it, or what changed since a cursor',

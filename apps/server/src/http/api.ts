@@ -18,3 +18,6 @@ export type Api = FastifyInstance<
 
 /** One job's endpoints, registered in a scope of their own. */
 export type Routes = (api: Api, services: Services) => Promise<void> | void;
+
+/** A call's `config`, for a count of its own against RATE_LIMIT: a crowd's photos must not use up its routes. */
+export const countedApart = { rateLimit: {} };

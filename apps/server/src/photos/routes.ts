@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@city-guide/core/time';
 import * as z from 'zod';
 import { ApiError } from '../errors';
-import type { Routes } from '../http/api';
+import { countedApart, type Routes } from '../http/api';
 import { deleteUnusedPhotos } from './lifetime';
 import { findPhoto } from './store';
 
@@ -17,7 +17,10 @@ export const photoRoutes: Routes = (api, { db }) => {
 
   api.get(
     '/photos/:file',
-    { schema: { summary: "One of a spot's uploaded photos", params: z.object({ file: z.string() }) } },
+    {
+      config: countedApart,
+      schema: { summary: "One of a spot's uploaded photos", params: z.object({ file: z.string() }) },
+    },
     async (request, reply) => {
       const id = /^([0-9a-f]{32})\.webp$/.exec(request.params.file)?.[1];
       const photo = id && (await findPhoto(db, id));

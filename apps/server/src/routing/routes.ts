@@ -7,7 +7,7 @@ import {
   travelModeSchema,
 } from '@city-guide/core/wire';
 import * as z from 'zod';
-import type { Routes } from '../http/api';
+import { countedApart, type Routes } from '../http/api';
 import { decimalParam, positionParam, positionsParam, requireInCity } from '../http/position';
 import { openEngine } from './openEngine';
 import { bestCarPark } from './parking';
@@ -32,6 +32,7 @@ export const routingRoutes: Routes = async (api, services) => {
   api.get(
     '/route',
     {
+      config: countedApart,
       // Checking each coordinate of our own answer would take a tenth as long as finding the route.
       serializerCompiler: () => JSON.stringify,
       schema: {

@@ -82,8 +82,8 @@ export function routeRequest(trip: Trip, avoid: LatLng[] = []): RouteRequest {
 }
 
 /**
- * The same without the search for ways that lead somewhere, which is a third of the work. It finds the same
- * route, or none if the nearest way is a fragment.
+ * The same without the search for ways that lead somewhere, which is a third of the work. That search
+ * matters only where the nearest way is a fragment, and then this request fails.
  */
 export function hopefulRouteRequest(trip: Trip, avoid: LatLng[]): object {
   const request = routeRequest(trip, avoid);
