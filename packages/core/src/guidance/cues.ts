@@ -1,6 +1,6 @@
 // When each instruction is due.
 import type { Course } from './course';
-import type { GuideStep } from './steps';
+import { type GuideStep, headingOnward } from './steps';
 
 export interface Cue {
   /** `far` follows a turn onto a long stretch, `soon` gives time to prepare, and `now` is the turn itself. */
@@ -53,18 +53,37 @@ function stageAt(course: Course, distanceM: number, speedMps: number): Cue['stag
   return distanceM > 2 * soonM ? 'far' : null;
 }
 
-export function dueCue(
-  course: Course,
-  { nextStep, alongM, speedMps, cued }: { nextStep: number; alongM: number; speedMps: number; cued: number },
-): { cue: Cue; cued: number } | null {
-  const settingOff = cued === NOTHING_CUED && nextStep === 1 && alongM <= leadM(course, 'soon', speedMps);
-  const index = settingOff ? 0 : nextStep;
-  const step = course.steps[index]!;
+interface Place {
+  nextStep: number;
+  alongM: number;
+  speedMps: number;
+  /** The number of the last cue given. */
+  cued: number;
+}
+
+type Due = { cue: Cue; cued: number };
+
+/** Which way to set off from here, which may be past the route's first short steps. */
+function departure(course: Course, { nextStep, alongM, speedMps }: Place): Due {
+  const [{ street, streetEn }, next] = [course.steps[nextStep - 1]!, course.steps[nextStep]!];
+  const headingDeg = headingOnward(course.path, alongM, next.alongM);
+  const step = { ...course.steps[0]!, street, streetEn, headingDeg };
+  const then = next.alongM - alongM <= leadM(course, 'join', speedMps) ? next : undefined;
+  return {
+    cue: { stage: 'now', step, distanceM: 0, then },
+    cued: then ? numberOf(nextStep, 'now') : DEPARTURE_CUED,
+  };
+}
+
+export function dueCue(course: Course, place: Place): Due | null {
+  const { nextStep, alongM, speedMps, cued } = place;
+  if (cued === NOTHING_CUED && alongM <= leadM(course, 'soon', speedMps)) return departure(course, place);
+  const step = course.steps[nextStep]!;
   const distanceM = Math.max(0, step.alongM - alongM);
   const stage = stageAt(course, distanceM, speedMps);
   // The arrival has its own announcement.
-  if (!stage || numberOf(index, stage) <= cued || (stage === 'now' && step.maneuver === 'arrive'))
+  if (!stage || numberOf(nextStep, stage) <= cued || (stage === 'now' && step.maneuver === 'arrive'))
     return null;
-  const then = stage === 'now' ? joinedStep(course, index, speedMps) : undefined;
-  return { cue: { stage, step, distanceM, then }, cued: numberOf(then ? index + 1 : index, stage) };
+  const then = stage === 'now' ? joinedStep(course, nextStep, speedMps) : undefined;
+  return { cue: { stage, step, distanceM, then }, cued: numberOf(then ? nextStep + 1 : nextStep, stage) };
 }

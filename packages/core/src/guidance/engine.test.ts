@@ -235,6 +235,16 @@ test('a new route is followed at once', () => {
   expect(events).toMatchObject([{ cue: { step: { maneuver: 'depart' } } }]);
 });
 
+test('someone who starts past the first short step is told which way to set off from there', () => {
+  const route = routeThrough(cornersOf('0,0 0,10 400,10'), 'walk', { 1: { street: '本町通り' } });
+  const [first] = run(startOn(route), traceThrough(cornersOf('30,10 60,10'), WALKING)).cues;
+  expect(first!.step).toMatchObject({
+    maneuver: 'depart',
+    street: '本町通り',
+    headingDeg: expect.closeTo(90),
+  });
+});
+
 test('a rerouted driver hears the next turn, and a direction only if it is not the way they are going', () => {
   const fixes = traceThrough(cornersOf('0,0 0,100 300,100'), { speedMps: 8 }).slice(0, 21);
   const { last } = run(startOn(routeThrough(ELL, 'car'), 'car'), fixes);

@@ -69,6 +69,12 @@ function asOneStep(path: Path, junction: PlacedStep[]): GuideStep[] {
   return shiftM > SIDESTEP_M ? [{ ...first, crossing }, last] : [whole];
 }
 
+/** The way to go from a place on the path, as far as can be seen before the next turn. */
+export function headingOnward(path: Path, fromM: number, turnM: number): number {
+  const toM = turnM > fromM ? Math.min(turnM, fromM + SIGHT_M) : fromM + SIGHT_M;
+  return headingOf(directionOf(path, fromM, toM));
+}
+
 function sideOf(path: Path, destination: Vector): GuideStep['side'] {
   const wayIn = directionOf(path, path.lengthM - BESIDE_M, path.lengthM);
   const offset = minus(destination, path.points.at(-1)!);
@@ -90,7 +96,7 @@ export function guideSteps(route: Route, path: Path, destination: Vector, endsSh
     return here;
   });
   const { street, streetEn } = placed[0] ?? {};
-  const headingDeg = headingOf(directionOf(path, 0, Math.min(SIGHT_M, placed[1]?.alongM || SIGHT_M)));
+  const headingDeg = headingOnward(path, 0, placed[1]?.alongM ?? path.lengthM);
   const steps: GuideStep[] = [
     { maneuver: 'depart', alongM: 0, secondsLeft: route.durationSec, street, streetEn, headingDeg },
   ];
