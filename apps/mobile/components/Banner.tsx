@@ -13,17 +13,26 @@ interface BannerProps {
   icon: IconName;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  /** For one that stays on screen, where at full size it would leave little room. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A line about the state of things, which screen readers announce when it appears. */
-export function Banner({ text, icon, tone = 'neutral', action, style }: BannerProps): ReactElement {
+export function Banner({
+  text,
+  icon,
+  tone = 'neutral',
+  action,
+  maxFontSizeMultiplier = 2,
+  style,
+}: BannerProps): ReactElement {
   const colors = useColors();
   const { fill, ink } = TONES[tone];
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
       <Icon name={icon} size={16} color={ink} />
-      <Text size="small" color={ink} style={styles.text}>
+      <Text size="small" color={ink} maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.text}>
         {text}
       </Text>
       {action && <Button small kind="plain" {...action} style={styles.action} />}

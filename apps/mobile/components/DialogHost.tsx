@@ -11,6 +11,9 @@ import { ButtonRow } from './ButtonRow';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
+/** At any text size, the second half of a double tap on a fixed bottom button must not land on an answer. */
+const FOOTER_CLEARANCE = size.row + space.xxxl;
+
 /** Shows the question that `confirm` is asking. */
 export function DialogHost(): ReactElement | null {
   const { t } = useTranslation();
@@ -25,7 +28,11 @@ export function DialogHost(): ReactElement | null {
         testID="dialog"
         style={[
           styles.dialog,
-          { backgroundColor: colors.card, marginTop: top + space.lg, marginBottom: bottom + space.lg },
+          {
+            backgroundColor: colors.card,
+            marginTop: top + space.lg,
+            marginBottom: bottom + FOOTER_CLEARANCE,
+          },
         ]}
       >
         <ScrollView contentContainerStyle={styles.content}>

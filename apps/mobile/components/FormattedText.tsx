@@ -59,12 +59,12 @@ function looksIn(colors: Colors): StyleSheet.NamedStyles<Record<string, unknown>
     ),
     link: { color: colors.accentText, textDecorationLine: 'underline' },
     list_item: { marginBottom: space.xs },
-    blockquote: shaded,
+    blockquote: { ...shaded, marginVertical: space.xs, marginLeft: 0 },
     code_inline: { ...shaded, padding: 0 },
     code_block: shaded,
     fence: shaded,
     hr: { backgroundColor: colors.border },
-    table: { borderColor: colors.border },
+    table: { borderColor: colors.border, marginVertical: space.xs },
     tr: { borderColor: colors.border },
   };
 }

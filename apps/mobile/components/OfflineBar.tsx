@@ -17,6 +17,7 @@ export function OfflineBar(): ReactElement | null {
     <Banner
       icon="cloud-offline-outline"
       text={t('common.offline', { time: when(syncedAt, 'dateTime') })}
+      maxFontSizeMultiplier={1.5}
       style={styles.bar}
     />
   );

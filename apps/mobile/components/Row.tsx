@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { size, space } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -29,9 +30,11 @@ export function Row({
   style,
   ...props
 }: RowProps): ReactElement {
+  // At a large text size the words need the icon's room.
+  const showsIcon = !useLargeText();
   const content = (
     <>
-      {leading ?? (icon && <Icon name={icon} color={danger ? 'danger' : 'textSecondary'} />)}
+      {leading ?? (icon && showsIcon && <Icon name={icon} color={danger ? 'danger' : 'textSecondary'} />)}
       <View style={styles.texts}>
         <Text color={danger ? 'danger' : 'text'}>{label}</Text>
         {detail ? (

@@ -22,7 +22,7 @@ export const coupons = defineTexts(
     reopen: '再表示する',
     ask: {
       title: 'クーポンを使いますか？',
-      once: 'お店の方の前で操作してください。1回限りで、取り消しはできません。',
+      once: 'お店の方の前で操作してください。1回限りで、取り消せません。',
       reusable: 'お店の方の前で操作してください。期間中は何度でも使えます。',
       far: '{{shop}}から{{distance}}離れているようです。',
       confirm: '今すぐ使う',
@@ -32,7 +32,7 @@ export const coupons = defineTexts(
     unreadable: 'クーポンの利用記録を読み込めません。読み込めるまでクーポンは使えません。',
     proof: {
       title: 'お店の方に提示',
-      check: 'お店の方へ：時計と帯が動いていて、日時が合っていることをご確認ください。',
+      check: 'お店の方へ：日時が正しく、時計と帯が動いているかご確認ください。',
       moreShops: 'ほか{{more}}店',
       usedAt: '利用日時',
       now: '現在 {{day}}',
@@ -77,7 +77,7 @@ export const coupons = defineTexts(
     reopen: 'Show again',
     ask: {
       title: 'Use this coupon now?',
-      once: 'Do this in front of the staff. It can be used one time only, and this cannot be undone.',
+      once: 'Do this in front of the staff. It works one time only, with no undo.',
       reusable: 'Do this in front of the staff. You can use it again while it is valid.',
       far: 'You seem to be {{distance}} from {{shop}}.',
       confirm: 'Use now',

@@ -34,7 +34,7 @@ export function shiftPhoneClock(ms: number) {
   jest.setSystemTime(Date.now() + ms);
 }
 
-export const serverTime = () => new Date(Date.now() + content.clockAheadMs).toISOString();
+const serverTime = () => new Date(Date.now() + content.clockAheadMs).toISOString();
 
 function feed({ params }: Call) {
   const changes = content.log.slice(Number(params.since ?? 0));
