@@ -18,7 +18,7 @@ if (!wanted.every((name) => Object.hasOwn(CHECKS, name))) {
 const scratch = mkdtempSync(join(tmpdir(), 'city-guide-native-'));
 process.on('exit', () => rmSync(scratch, { recursive: true, force: true }));
 
-process.env.APP_BUILD = '42';
+Object.assign(process.env, { APP_BUILD: '42', APP_SCHEME: 'samplecity' });
 process.env.CITY_BUNDLE = join(scratch, 'city');
 const bundle = ['bundle', '--data', join(scratch, 'data'), '--out', process.env.CITY_BUNDLE];
 npm('Bundling the sample city', ['run', '--silent', 'cli', '--', ...bundle]);

@@ -58,6 +58,14 @@ function buildNumber(): number {
   return Number(text);
 }
 
+/** Two cities' apps with the same one would open each other's links and notices. */
+function linkScheme(): string {
+  const text = process.env.APP_SCHEME || 'cityguide';
+  if (!/^[a-z][a-z\d.-]*$/.test(text))
+    throw new Error(`APP_SCHEME is "${text}". Give a letter, then small letters, digits, dots or hyphens.`);
+  return text;
+}
+
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const appId = process.env.APP_ID || 'org.example.cityguide';
   const bundle = readCityBundle(projectRoot);
@@ -65,7 +73,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     name: SYSTEM_TEXTS.en.name,
     slug: 'city-guide',
     version,
-    scheme: 'cityguide',
+    scheme: linkScheme(),
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${IMAGES}/icon.png`,

@@ -71,7 +71,7 @@ function checkAndroid(main, basemap) {
   const permissions = androidPermissions(manifest);
   return [
     [`android: only our permissions (${permissions.join(', ')})`, sameSet(permissions, ANDROID_PERMISSIONS)],
-    ['android: opens cityguide:// links', manifest.includes('android:scheme="cityguide"')],
+    ['android: opens links of its scheme', manifest.includes(`android:scheme="${process.env.APP_SCHEME}"`)],
     ['android: has a Japanese name', JAPANESE.test(read(main, 'res/values-b+ja/strings.xml'))],
     [
       'android: lets stored data grow past 6 MB',
@@ -110,7 +110,7 @@ function checkIos(app, basemap) {
     ['ios: says why it wants location, in Japanese', JAPANESE.test(reason('ja'))],
     ['ios: says why it wants location, in English', reason('en').includes('location')],
     ['ios: has the build number', plist.includes(`<string>${process.env.APP_BUILD}</string>`)],
-    ['ios: opens cityguide:// links', plist.includes('<string>cityguide</string>')],
+    ['ios: opens links of its scheme', plist.includes(`<string>${process.env.APP_SCHEME}</string>`)],
     [
       'ios: has an icon',
       listing(join(app, 'Images.xcassets/AppIcon.appiconset')).some((file) => file.endsWith('.png')),
@@ -126,7 +126,7 @@ function checkIos(app, basemap) {
 }
 
 /**
- * Runs `expo prebuild` on a copy of the app, with CITY_BUNDLE and APP_BUILD set.
+ * Runs `expo prebuild` on a copy of the app, with CITY_BUNDLE, APP_BUILD and APP_SCHEME set.
  * @param {string} scratch
  * @returns {Findings}
  */

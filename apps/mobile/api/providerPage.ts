@@ -1,7 +1,7 @@
-import { APP_SCHEME } from '@city-guide/core/markdown';
 import type { AuthOptions, OidcSignIn } from '@city-guide/core/wire';
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { APP_SCHEME } from '@/constants/config';
 import { newId } from '@/utils/newId';
 import { RequestError } from './client';
 

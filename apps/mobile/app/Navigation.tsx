@@ -1,9 +1,8 @@
-import { APP_SCHEME } from '@city-guide/core/markdown';
 import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ScreenGuard } from '@/components/ScreenGuard';
-import { API_URL } from '@/constants/config';
+import { API_URL, APP_SCHEME } from '@/constants/config';
 import { useCity } from '@/hooks/useCityContent';
 import { useFormat } from '@/hooks/useFormat';
 import { useColors, useScheme } from '@/hooks/useTheme';

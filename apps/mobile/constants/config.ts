@@ -5,6 +5,8 @@ export const IS_PREVIEW = Platform.OS === 'web';
 
 export const APP_VERSION = Constants.expoConfig?.version ?? '';
 
+export const APP_SCHEME = String(Constants.expoConfig?.scheme ?? 'cityguide');
+
 function apiUrl(): string {
   // The built preview belongs to the server that serves it, whatever address phones are built for.
   if (IS_PREVIEW && !__DEV__) return window.location.origin;

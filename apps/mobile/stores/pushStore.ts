@@ -1,7 +1,6 @@
-import { APP_SCHEME } from '@city-guide/core/markdown';
 import { openURL } from 'expo-linking';
 import { create } from 'zustand';
-import { IS_PREVIEW } from '@/constants/config';
+import { APP_SCHEME, IS_PREVIEW } from '@/constants/config';
 import { navigationRef } from '@/utils/navigation';
 import { notifier } from '@/utils/notifications';
 import { reportError } from '@/utils/reportError';

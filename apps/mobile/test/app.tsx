@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { queryClient } from '@/api/queryClient';
 import { App } from '@/app/App';
+import { APP_SCHEME } from '@/constants/config';
 import { device, type Fix, listeners, toLocationObject } from './device';
 import { resetStores } from './setup/stores';
 
@@ -11,7 +12,7 @@ export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Starts the app, from a deep link such as "spots/castle" if one is given. */
 export async function launchApp(path?: string) {
-  device.launchUrl = path === undefined ? null : `cityguide://${path}`;
+  device.launchUrl = path === undefined ? null : `${APP_SCHEME}://${path}`;
   queryClient.clear();
   render(<App />);
   await wait();
@@ -75,4 +76,4 @@ export async function comeBack() {
   await setAppState('active');
 }
 
-export const openLink = (path: string) => emit(listeners.url, { url: `cityguide://${path}` });
+export const openLink = (path: string) => emit(listeners.url, { url: `${APP_SCHEME}://${path}` });

@@ -17,7 +17,7 @@ jest.mock('expo-constants', () => {
   return {
     ...constants,
     __esModule: true,
-    default: { ...constants.default, expoConfig: { scheme: 'cityguide', extra: { bundledContent } } },
+    default: { ...constants.default, expoConfig: { scheme: 'samplecity', extra: { bundledContent } } },
   };
 });
 

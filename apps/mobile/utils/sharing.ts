@@ -1,7 +1,7 @@
-import { APP_SCHEME } from '@city-guide/core/markdown';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { APP_SCHEME } from '@/constants/config';
 
 /** Whether `sendLink` opens a share sheet. If not, it copies the link. */
 export const hasShareSheet = (): boolean => true;

@@ -1,5 +1,4 @@
 import { decodeGroup, saveSharedGroup, type SharedGroup, type SharedPlace } from '@city-guide/core/library';
-import { APP_SCHEME } from '@city-guide/core/markdown';
 import type { Spot } from '@city-guide/core/wire';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { openURL } from 'expo-linking';
@@ -20,7 +19,7 @@ import type { MapPin } from '@/components/map/types';
 import { Screen } from '@/components/Screen';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
-import { IS_PREVIEW } from '@/constants/config';
+import { APP_SCHEME, IS_PREVIEW } from '@/constants/config';
 import { size, space } from '@/constants/theme';
 import { useHasAllContent } from '@/hooks/useCityContent';
 import { useFormat } from '@/hooks/useFormat';

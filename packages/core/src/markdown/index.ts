@@ -1,9 +1,7 @@
 import MarkdownIt from 'markdown-it';
 import cjkFriendly from 'markdown-it-cjk-friendly';
 
-export const APP_SCHEME = 'cityguide';
-
-const OWN_LINK = new RegExp(`^(?:${APP_SCHEME}://|/(?![/\\\\]))(.*)$`, 'i');
+const OWN_LINK = /^(?:cityguide:\/\/|\/(?![/\\]))(.*)$/i;
 
 export type Link = { kind: 'web' | 'phone'; url: string } | { kind: 'own'; path: string };
 
