@@ -1,6 +1,8 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { OAuth2Server } from 'oauth2-mock-server';
-import { spawnServer } from '../apps/server/test/serverProcess';
+import { CLI, spawnServer } from '../apps/server/test/serverProcess';
 import { button, expect, expectAccessible, openTab, shown, test } from './support/test';
 
 const EMAIL = 'two-browsers@example.com';
@@ -17,6 +19,12 @@ async function enter(page: Page, tab: string, action: string) {
   await expectAccessible(page);
   await button(page, action).click();
   await expect(shown(page, /Last synced/)).toBeVisible();
+}
+
+async function signOut(page: Page) {
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out now').click();
+  await expect(signInRow(page)).toBeVisible();
 }
 
 async function openGroups(page: Page) {
@@ -71,14 +79,41 @@ test('two browsers on one account share groups, and a one-time coupon used befor
 
   for (const page of [first, second]) {
     await page.goto('/settings');
-    await button(page, 'Sign out').click();
-    await button(page, 'Sign out now').click();
-    await expect(signInRow(page)).toBeVisible();
+    await signOut(page);
     await openGroups(page);
     await expect(shown(page, 'Harbour day')).toHaveCount(0);
     await expectCouponBlocked(page);
   }
   await second.context().close();
+});
+
+test('after a restore has lost the account, registering again brings its groups back', async ({
+  browser,
+}) => {
+  const server = await spawnServer();
+  const newDevice = async () => (await browser.newContext({ baseURL: server.url })).newPage();
+  const [phone, tablet] = [await newDevice(), await newDevice()];
+  const run = (command: string) =>
+    execFileSync(process.execPath, [
+      CLI,
+      command,
+      join(server.dataDir, 'early.db'),
+      '--data',
+      server.dataDir,
+    ]);
+  try {
+    run('backup');
+    await enter(phone, 'Sign up', 'Create account');
+    await addGroup(phone, 'Harbour day');
+    await openTab(phone, 'Settings');
+    await signOut(phone);
+    run('restore');
+    await enter(phone, 'Sign up', 'Create account');
+    await enter(tablet, 'Sign in', 'Sign in');
+    await expectGroup(tablet, 'Harbour day');
+  } finally {
+    await Promise.all([phone.context().close(), tablet.context().close(), server.stop()]);
+  }
 });
 
 test('a provider’s page signs in, and the account can be deleted', async ({ page }) => {

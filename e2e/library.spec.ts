@@ -88,6 +88,7 @@ test('acceptance 4 and 5: from the empty state to a my spot with a row and a pin
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(page.getByRole('tab', { name: 'Spots' })).toHaveAttribute('aria-selected', 'true');
+  await expect(page).toHaveURL(/favorites/);
   await page.reload();
   await expect(shown(page, 'Riverside bench')).toBeVisible();
   await openTab(page, 'Map');

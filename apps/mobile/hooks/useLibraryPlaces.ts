@@ -67,7 +67,7 @@ export function useMySpots(): MySpot[] {
   return useMemo(() => liveRecords({ ...EMPTY_LIBRARY, mySpots }, 'mySpots'), [mySpots]);
 }
 
-export interface GroupPlaces {
+interface GroupPlaces {
   group: FavoriteGroup;
   spotIds: Set<string>;
   mySpotIds: Set<string>;

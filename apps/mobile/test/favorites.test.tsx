@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { comeBack, launchApp, openTab, restartApp, setOnline, tap, typeInto, wait } from './app';
+import { device } from './device';
 import { away } from './fixtures';
 import { choose, expectText, givenFavorites, idsOf, SPOTS, stored } from './library';
 import { dragPinTo, longPressMap, mapPins } from './map';
@@ -116,6 +117,16 @@ describe('my spots', () => {
     await choose('Bench', 'Edit');
     await tap('Save');
     expect(stored('mySpots')).toMatchObject([{ addressLabel: 'Near Test Station' }]);
+  });
+
+  test('for someone planning from far away, a new one begins in town', async () => {
+    device.position = { lat: 51.5, lng: -0.1 };
+    await launchApp('map');
+    await openTab('Favorites');
+    await tap('Add my spot');
+    await typeInto('Name', 'Hotel');
+    await tap('Save');
+    expect(stored('mySpots')[0]!.lat).toBeCloseTo(35, 0);
   });
 
   test('deleting asks first, and takes the favorite with it', async () => {

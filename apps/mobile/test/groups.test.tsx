@@ -120,7 +120,7 @@ describe('sharing', () => {
     await tap(/^Day 1/, 'checkbox');
     await tap('Groups', 'tab');
     await choose('Day 1', 'Share');
-    expectText('It holds the name and position of 1 of your own spots. Memos stay out.');
+    expectText('The link gives the name and position of one of your own spots, but not its memo.');
     await tap('Send link');
     const path = share.mock.calls[0]![0].message!.replace(`${API_URL}/`, '');
 

@@ -16,10 +16,19 @@ import { changeLibrary, libraryDocument } from '@/stores/libraryStore';
 import { beginSession, endSession, useSession } from '@/stores/sessionStore';
 import { forgetOwner, syncNow, useSyncStatus } from '@/stores/syncStore';
 import { fullLibrary, mySpotNumbered, uuid } from '../../../packages/core/src/library/testLibrary';
-import { comeBack, launchApp, restartApp, setOnline, tap, wait } from './app';
+import { comeBack, launchApp, restartApp, setOnline, tap, typeInto, wait } from './app';
 import { device } from './device';
 import { aNotice, inHours, NOW } from './fixtures';
-import { expectText, givenFavorites, idsOf, LIBRARY_KEY, SPOTS, stored, storeLibrary } from './library';
+import {
+  expectText,
+  givenFavorites,
+  GROUP_ID,
+  idsOf,
+  LIBRARY_KEY,
+  SPOTS,
+  stored,
+  storeLibrary,
+} from './library';
 import { type Call, Refusal } from './standIn/calls';
 import { freshRedemptions, redemptions } from './standIn/redemptions';
 import { server } from './standIn/server';
@@ -199,6 +208,17 @@ test.each([
   await signIn('aki', 'aki/2');
   expectText('Castle');
   expect(liveOnServer('aki', 'groups')).toMatchObject([{ name: 'Unsent' }]);
+});
+
+test("an open form follows the guest's group into the account, and closes to the next account", async () => {
+  givenFavorites({ group: ['Castle'] });
+  await launchApp(`group?id=${GROUP_ID}`);
+  await typeInto('Name', 'Private plans');
+  await signIn('aki');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Private plans');
+  await signIn('ben');
+  expectText('Not found');
+  expect(screen.queryByLabelText('Name')).toBeNull();
 });
 
 test('an answer that arrives after its account was deleted is kept for nobody', async () => {

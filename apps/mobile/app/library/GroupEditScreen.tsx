@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ColorChoices } from '@/components/library/ColorChoices';
+import { FooterButton } from '@/components/library/FooterButton';
 import { type Action, MoreButton } from '@/components/library/MoreButton';
 import { OrderedPlaces } from '@/components/library/OrderedPlaces';
 import { type Edited, RecordGate } from '@/components/library/RecordGate';
@@ -50,13 +51,12 @@ function GroupForm({ id, record, isStored, members }: Edited<'groups'> & { membe
       actions={record && <MoreButton name={record.name} actions={[...others.map(afterSaving), remove]} />}
       footer={
         <>
-          <Button
+          <FooterButton
             kind={showOnMap ? 'secondary' : 'primary'}
             label={t('common.save')}
             onPress={() => saveAndLeave()}
-            style={styles.grow}
           />
-          {showOnMap && <Button {...afterSaving(showOnMap)} style={styles.grow} />}
+          {showOnMap && <FooterButton {...afterSaving(showOnMap)} />}
         </>
       }
     >
@@ -100,6 +100,6 @@ export function GroupEditScreen({
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', gap: space.sm },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   grow: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,10 +3,9 @@ import { TEXT_LIMITS } from '@city-guide/core/wire';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { FooterButton } from '@/components/library/FooterButton';
 import { ModeChips } from '@/components/library/ModeChips';
 import { OrderedPlaces } from '@/components/library/OrderedPlaces';
 import { type Edited, RecordGate } from '@/components/library/RecordGate';
@@ -48,18 +47,12 @@ function RouteForm({ id, record, isStored, stop }: Edited<'routes'> & { stop?: s
       }
       footer={
         <>
-          <Button
-            kind="secondary"
-            label={t('common.save')}
-            onPress={() => saveAndLeave()}
-            style={styles.half}
-          />
-          <Button
+          <FooterButton kind="secondary" label={t('common.save')} onPress={() => saveAndLeave()} />
+          <FooterButton
             icon="navigate"
             label={t('library.route.start')}
             disabled={!ready}
             onPress={() => openRoute({ start: true })}
-            style={styles.half}
           />
         </>
       }
@@ -110,7 +103,3 @@ export function MyRouteEditScreen({
     </RecordGate>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flex: 1 },
-});

@@ -1,4 +1,4 @@
-import type { LatLng } from '@city-guide/core/geo';
+import { isWithin, type LatLng } from '@city-guide/core/geo';
 import { type MySpotDraft, saveMySpot } from '@city-guide/core/library';
 import { CATEGORIES, latLngSchema, TEXT_LIMITS } from '@city-guide/core/wire';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
@@ -10,6 +10,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { ChipField } from '@/components/library/ChipField';
+import { FooterButton } from '@/components/library/FooterButton';
 import { Memberships } from '@/components/library/Memberships';
 import { type Edited, RecordGate } from '@/components/library/RecordGate';
 import { CityMap } from '@/components/map/CityMap';
@@ -77,15 +78,14 @@ function MySpotForm({ id, record, isStored, start }: Edited<'mySpots'> & { start
       footer={
         <>
           {record && (
-            <Button
+            <FooterButton
               kind="secondary"
               icon="navigate"
               label={t('common.route')}
               onPress={() => saveThen(() => navigation.navigate('Route', { mySpotId: id }))}
-              style={styles.half}
             />
           )}
-          <Button label={t('common.save')} onPress={() => saveAndLeave(showFavorites)} style={styles.half} />
+          <FooterButton label={t('common.save')} onPress={() => saveAndLeave(showFavorites)} />
         </>
       }
     >
@@ -147,13 +147,14 @@ function MySpotForm({ id, record, isStored, start }: Edited<'mySpots'> & { start
   );
 }
 
-/** With no position given, a new spot begins where the user is, or else at the city's start. */
+/** With no position given, a new spot begins where the user is if that is in town, or else at its start. */
 export function MySpotEditScreen({
   route: { params },
 }: StaticScreenProps<{ id?: string; lat?: number; lng?: number }>): ReactElement {
   const { t } = useTranslation();
   const city = useCity();
-  const [here] = useState(() => useLocation.getState().position);
+  const [position] = useState(() => useLocation.getState().position);
+  const here = position && (!city || isWithin(position, city.bounds)) ? position : undefined;
   const given = latLngSchema.safeParse(params).data;
   const title = t('library.mySpot.label');
   return (
@@ -176,5 +177,4 @@ const styles = StyleSheet.create({
   /** It gives its room to the keyboard, and stays loaded. */
   foldedMap: { height: 1, overflow: 'hidden' },
   fields: { padding: space.lg, paddingTop: space.sm, gap: space.md },
-  half: { flex: 1 },
 });

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AwaitingContent } from '@/components/AwaitingContent';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { Hairline } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { IconDisc } from '@/components/IconDisc';
+import { FooterButton } from '@/components/library/FooterButton';
 import { Thumbnail } from '@/components/library/PlaceSummary';
 import { SHARED_GROUP_PATH } from '@/components/library/ShareSheet';
 import { Summary } from '@/components/library/Summary';
@@ -24,6 +24,7 @@ import { size, space } from '@/constants/theme';
 import { useHasAllContent } from '@/hooks/useCityContent';
 import { useFormat } from '@/hooks/useFormat';
 import { useCatalogue } from '@/hooks/useLibraryPlaces';
+import { useColors } from '@/hooks/useTheme';
 import { tryChange } from '@/stores/libraryActions';
 import { newId } from '@/utils/newId';
 import { showToast } from '@/utils/toast';
@@ -47,6 +48,7 @@ function MemberRow({ member }: { member: Spot | SharedPlace }): ReactElement {
 function Preview({ group, code }: { group: SharedGroup; code: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const colors = useColors();
   const { find } = useCatalogue();
   // Fixed, so that a second tap on Save makes no second group.
   const [id] = useState(newId);
@@ -87,19 +89,13 @@ function Preview({ group, code }: { group: SharedGroup; code: string }): ReactEl
       footer={
         <>
           {IS_PREVIEW && (
-            <Button
+            <FooterButton
               kind="secondary"
               label={t('library.share.openInApp')}
               onPress={() => openURL(`${APP_SCHEME}://${SHARED_GROUP_PATH}?g=${code}`)}
-              style={styles.button}
             />
           )}
-          <Button
-            label={t('library.share.save')}
-            disabled={members.length === 0}
-            onPress={save}
-            style={styles.button}
-          />
+          <FooterButton label={t('library.share.save')} disabled={members.length === 0} onPress={save} />
         </>
       }
     >
@@ -112,7 +108,7 @@ function Preview({ group, code }: { group: SharedGroup; code: string }): ReactEl
         renderItem={({ item }) => <MemberRow member={item} />}
         ItemSeparatorComponent={Hairline}
         ListHeaderComponent={
-          <View style={styles.inset}>
+          <View style={[styles.heading, { borderBottomColor: colors.subtle }]}>
             <Summary picture={<IconDisc icon="folder" fill={color} size={size.field} />} title={name}>
               <Text size="small" color="textSecondary">
                 {t('library.places', { count: members.length })}
@@ -155,5 +151,5 @@ export function SharedGroupScreen({
 const styles = StyleSheet.create({
   map: { height: '36%' },
   inset: { paddingHorizontal: space.lg },
-  button: { flex: 1, paddingHorizontal: space.sm },
+  heading: { paddingHorizontal: space.lg, borderBottomWidth: space.sm },
 });

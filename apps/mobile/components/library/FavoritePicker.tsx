@@ -7,11 +7,11 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PickerSheet } from '@/components/PickerSheet';
+import { SearchField } from '@/components/SearchField';
 import { space } from '@/constants/theme';
 import { useFavoritePlaces } from '@/hooks/useLibraryPlaces';
 import { limitMessage } from '@/stores/libraryActions';
 import { PlaceChoice, toggled } from './PlaceChoice';
-import { SearchBox } from './SearchBox';
 
 /** With fewer, all are in sight. */
 const WORTH_SEARCHING = 7;
@@ -39,7 +39,9 @@ export function FavoritePicker({ ids, stops, onChange, onClose }: FavoritePicker
   );
   return (
     <PickerSheet title={t('library.addFavorites')} onClose={onClose} footer={footer}>
-      {places.length >= WORTH_SEARCHING && <SearchBox value={query} onChange={setQuery} />}
+      {places.length >= WORTH_SEARCHING && (
+        <SearchField label={t('library.search')} value={query} onChange={setQuery} />
+      )}
       {places.length === 0 && (
         <EmptyState
           icon="heart-outline"

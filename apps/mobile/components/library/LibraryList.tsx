@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Hairline } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { SearchBox } from './SearchBox';
+import { SearchField } from '@/components/SearchField';
 
 interface LibraryListProps<Item> {
   /** Those that match the query. */
@@ -25,7 +25,9 @@ export function LibraryList<Item extends { id: string }>({
   const { t } = useTranslation();
   return (
     <>
-      {(items.length > 0 || query !== '') && <SearchBox value={query} onChange={onSearch} />}
+      {(items.length > 0 || query !== '') && (
+        <SearchField label={t('library.search')} value={query} onChange={onSearch} />
+      )}
       <FlatList
         data={items}
         keyExtractor={({ id }) => id}

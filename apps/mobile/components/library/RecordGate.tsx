@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { useLibraryPart, useLibraryStatus } from '@/stores/libraryStore';
+import { useSession } from '@/stores/sessionStore';
 import { newId } from '@/utils/newId';
 import { LibraryGate } from './LibraryGate';
 
@@ -34,9 +35,12 @@ export function RecordGate<Kind extends LibraryKind>({
   const [freshId] = useState(newId);
   const id = asked ?? freshId;
   const stored = useLibraryPart((library) => liveRecord(library, kind, id));
-  const [lastSeen, setLastSeen] = useState(stored);
-  if (stored && stored !== lastSeen) setLastSeen(stored);
-  const record = stored ?? (lastSeen?.id === id ? lastSeen : undefined);
+  const ownerId = useSession((session) => session.ownerId);
+  const [seen, setSeen] = useState({ record: stored, ownerId });
+  if (stored && (stored !== seen.record || ownerId !== seen.ownerId)) setSeen({ record: stored, ownerId });
+  // An account's record must not stay open for whoever comes next. The guest's move with a sign-in.
+  const isStillTheirs = seen.record?.id === id && (seen.ownerId === null || seen.ownerId === ownerId);
+  const record = stored ?? (isStillTheirs ? seen.record : undefined);
   const ready = useLibraryStatus() === 'ready';
   if (ready && (record || asked === undefined))
     return <Fragment key={id}>{children({ id, record, isStored: stored !== undefined })}</Fragment>;

@@ -9,6 +9,7 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useLegRoutes } from '@/hooks/useLegRoutes';
 import type { RouteResult } from '@/hooks/useRouteResult';
 
@@ -40,6 +41,7 @@ function Total({ mode, results }: { mode: TravelMode; results: RouteResult[] }):
 export function RouteLegs({ stops, onOpen }: { stops: Stop[]; onOpen: (leg: number) => void }): ReactElement {
   const { t } = useTranslation();
   const { duration } = useFormat();
+  const largeText = useLargeText();
   const legs = useLegRoutes(stops);
   const failed = legs.flatMap((leg) => Object.values(leg)).filter((result) => result.status === 'failed');
 
@@ -51,7 +53,7 @@ export function RouteLegs({ stops, onOpen }: { stops: Stop[]; onOpen: (leg: numb
 
   return (
     <>
-      <View style={styles.totals}>
+      <View style={[styles.totals, !largeText && styles.sideBySide]}>
         {TRAVEL_MODES.map((mode) => (
           <Total key={mode} mode={mode} results={legs.map((leg) => leg[mode])} />
         ))}
@@ -81,6 +83,7 @@ export function RouteLegs({ stops, onOpen }: { stops: Stop[]; onOpen: (leg: numb
 }
 
 const styles = StyleSheet.create({
-  totals: { flexDirection: 'row', gap: space.sm },
-  total: { flex: 1, padding: space.md, gap: 0 },
+  totals: { gap: space.sm },
+  sideBySide: { flexDirection: 'row' },
+  total: { flexGrow: 1, flexShrink: 1, padding: space.md, gap: 0 },
 });

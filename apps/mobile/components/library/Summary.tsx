@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 
 interface SummaryProps {
   picture: ReactNode;
@@ -11,13 +12,14 @@ interface SummaryProps {
   children: ReactNode;
 }
 
-/** What a row of the library says: a picture, a title and a line of details. */
+/** What a row of the library says: a picture, a title and a line of details. Large text gets the picture's room. */
 export function Summary({ picture, title, muted, children }: SummaryProps): ReactElement {
+  const largeText = useLargeText();
   return (
     <View style={styles.summary}>
-      {picture}
+      {!largeText && picture}
       <View style={styles.texts}>
-        <Text bold numberOfLines={2} color={muted ? 'textSecondary' : 'text'}>
+        <Text bold numberOfLines={largeText ? 4 : 2} color={muted ? 'textSecondary' : 'text'}>
           {title}
         </Text>
         <View style={styles.details}>{children}</View>
