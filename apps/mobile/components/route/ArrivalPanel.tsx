@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import type { Trip } from '@/stores/savedTrip';
 import { continueTrip } from '@/stores/tripRunner';
@@ -43,7 +44,8 @@ export function ArrivalPanel({ trip, ending }: { trip: Trip; ending: Ending }): 
       <Button
         icon={next.mode}
         busy={busy}
-        label={parks ? t('guidance.onFoot') : t('guidance.nextStop', { name: next.name })}
+        label={t(parks ? 'guidance.onFoot' : 'guidance.next')}
+        aria-label={parks ? t('guidance.onFoot') : t('guidance.nextStop', { name: next.name })}
         onPress={goOn}
         style={styles.next}
       />
@@ -66,6 +68,11 @@ export function ArrivalPanel({ trip, ending }: { trip: Trip; ending: Ending }): 
           label={t('guidance.stopDetails')}
           onPress={() => navigation.navigate('SpotDetail', { id: spotId })}
         />
+      )}
+      {next && !parks && (
+        <Text size="small" color="textSecondary">
+          {t('guidance.nextStop', { name: next.name })}
+        </Text>
       )}
     </PanelBody>
   );

@@ -30,7 +30,7 @@ function OnTheWay({ trip }: { trip: Trip }): ReactElement {
     <View style={styles.bar}>
       <WhatIsLeft trip={trip} />
       <StepsButton legs={nextLegs(trip.legs)} firstStep={nextStep} />
-      <Button kind="secondary" label={t('guidance.end')} onPress={endTrip} />
+      <Button small kind="secondary" label={t('guidance.end')} onPress={endTrip} />
     </View>
   );
 }
