@@ -14,6 +14,13 @@ describe('favorites', () => {
     expectText('Tap the heart on a spot to keep it here.');
   });
 
+  test('each row says how far away its place is', async () => {
+    givenFavorites();
+    await launchApp('map');
+    await openTab('Favorites');
+    expect(within(screen.getByRole('button', { name: /^Castle/ })).getByText('3.0 km')).toBeOnTheScreen();
+  });
+
   test('a hasty double tap makes one favorite, and a double tap to remove it can still be undone', async () => {
     server.publish({ spots: SPOTS });
     await launchApp('spots/Castle');

@@ -14,7 +14,7 @@ export function FavoriteRow({ place, groups }: { place: SavedPlace; groups: Favo
   const navigation = useNavigation();
   const open = useOpenPlace();
   const name = place.name || t('library.unnamed');
-  const summary = <PlaceSummary place={place} groups={groups} />;
+  const summary = <PlaceSummary place={place} groups={groups} withDistance />;
   const unheart = (): unknown => deleteWithUndo({ favorites: [place.id] }, name);
   if (!isAvailable(place))
     return (

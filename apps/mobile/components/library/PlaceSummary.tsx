@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Photo } from '@/components/Photo';
+import { Distance } from '@/components/spots/Distance';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { CATEGORY_LOOKS } from '@/constants/categories';
@@ -24,9 +25,10 @@ interface PlaceSummaryProps {
   groups?: readonly FavoriteGroup[];
   /** Its position in a route. */
   number?: number;
+  withDistance?: boolean;
 }
 
-export function PlaceSummary({ place, groups = [], number }: PlaceSummaryProps): ReactElement {
+export function PlaceSummary({ place, groups = [], number, withDistance }: PlaceSummaryProps): ReactElement {
   const { t } = useTranslation();
   if (!isAvailable(place))
     return (
@@ -40,6 +42,7 @@ export function PlaceSummary({ place, groups = [], number }: PlaceSummaryProps):
       picture={<Thumbnail category={place.category} url={place.spot?.photos[0]} />}
       title={number === undefined ? place.name : `${number}. ${place.name}`}
     >
+      {withDistance && <Distance to={place} />}
       {place.mySpot ? (
         <Tag icon="star" label={t('library.mySpot.label')} />
       ) : (

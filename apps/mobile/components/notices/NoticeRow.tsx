@@ -1,17 +1,17 @@
 import { isStillGood } from '@city-guide/core/coupons';
-import type { Notice, Spot } from '@city-guide/core/wire';
+import type { Notice } from '@city-guide/core/wire';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StandingTag } from '@/components/coupons/StandingTag';
 import { IconDisc } from '@/components/IconDisc';
+import { Distance } from '@/components/spots/Distance';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { radius, space } from '@/constants/theme';
 import { useCouponStanding, useNoticeSpots } from '@/hooks/useCoupon';
-import { useDistanceTo } from '@/hooks/useDistanceTo';
 import { useFormat } from '@/hooks/useFormat';
 import { useLargeText } from '@/hooks/useLargeText';
 import type { NoticeEntry } from '@/hooks/useNotices';
@@ -33,18 +33,8 @@ function CouponRow({ notice, unread }: Omit<NoticeEntry, 'ended'>): ReactElement
   return (
     <RowFrame notice={notice} unread={unread} faded={!isStillGood(standing)}>
       <StandingTag standing={standing} />
-      {nearestShop && standing.kind === 'usable' && <Distance shop={nearestShop} />}
+      {nearestShop && standing.kind === 'usable' && <Distance to={nearestShop} />}
     </RowFrame>
-  );
-}
-
-function Distance({ shop }: { shop: Spot }): ReactElement | null {
-  const distance = useDistanceTo(shop);
-  if (!distance) return null;
-  return (
-    <Text bold size="small" color="accentText">
-      {distance}
-    </Text>
   );
 }
 

@@ -12,9 +12,9 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { radius, size, space } from '@/constants/theme';
 import { useCity } from '@/hooks/useCityContent';
-import { useDistanceTo } from '@/hooks/useDistanceTo';
 import { useFormat } from '@/hooks/useFormat';
 import { useColors } from '@/hooks/useTheme';
+import { Distance } from './Distance';
 import { EventTag } from './EventTag';
 import { SpotNote } from './SpotNote';
 import { SpotPhoto } from './SpotPhoto';
@@ -37,7 +37,6 @@ export function SpotRow({ spot, from, selected, hasCoupon, onLocate, onOpen }: S
   const navigation = useNavigation();
   const colors = useColors();
   const name = placeName(spot, useFormat().language);
-  const distance = useDistanceTo(spot, from);
   const { id } = spot;
 
   const openDetails = (): void => {
@@ -83,11 +82,7 @@ export function SpotRow({ spot, from, selected, hasCoupon, onLocate, onOpen }: S
           </Text>
           <View style={styles.besideActions}>
             <View style={styles.facts}>
-              {distance && (
-                <Text bold size="small" color="accentText" testID="spot-distance">
-                  {distance}
-                </Text>
-              )}
+              <Distance to={spot} from={from} />
               <RowTags spot={spot} />
               {hasCoupon && <Tag tone="accent" icon="pricetag" label={t('spot.coupon')} />}
             </View>
