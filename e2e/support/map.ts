@@ -44,9 +44,6 @@ export const mapPinIds = async (page: Page) => (await mapPins(page)).map(({ id }
 
 export const selectedPinId = async (page: Page) => (await points<{ id: string }>(page, 'selection'))[0]?.id;
 
-export const userMarker = async (page: Page) =>
-  (await points<{ stale: boolean; heading?: number }>(page, 'user'))[0];
-
 export async function mapLines(page: Page) {
   return [...(await features(page, 'lines')), ...(await features(page, 'liveLines'))].map(
     ({ geometry, properties }) => ({

@@ -5,7 +5,7 @@ import { reportError } from '@/utils/reportError';
 import { readText, writeText } from './storedText';
 
 /** The version of everything under `user:`. A change of shape raises it and migrates in `read`. */
-export const USER_DATA_FORMAT = 1;
+const USER_DATA_FORMAT = 1;
 
 /** The change was not made: storage is full or failing, or what it holds cannot be read. */
 export class NotSavedError extends Error {}

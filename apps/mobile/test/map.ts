@@ -144,11 +144,6 @@ export async function pressPin(id: string) {
 
 export const pressCluster = (at: LatLng) => pressFeatures(at, [pointAt(at, { cluster: true })]);
 
-export async function pressMap(at: LatLng) {
-  await layOutMap();
-  await send(nativeMap(), 'onPress', { payload: pointAt(at) });
-}
-
 export async function longPressMap(at: LatLng) {
   await layOutMap();
   await send(nativeMap(), 'onLongPress', { payload: pointAt(at) });

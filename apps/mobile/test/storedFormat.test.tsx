@@ -1,4 +1,4 @@
-// formats/1.json is what released phones hold. Never edit it: migrate it, and add a fixture for the new format.
+// formats/ is what released phones hold. Never edit a fixture: migrate it, and add one for the new format.
 import { screen } from '@testing-library/react-native';
 import { libraryDocument } from '@/stores/libraryStore';
 import { readMarks } from '@/stores/noticeStore';
@@ -7,11 +7,16 @@ import { launchApp, openLink } from './app';
 import { device } from './device';
 import { aNotice } from './fixtures';
 import format1 from './formats/1.json';
+import withOptionalFields from './formats/1-optional.json';
 import { expectText, SPOTS } from './library';
 import { server } from './standIn/server';
 
+function store(documents: object) {
+  for (const [key, document] of Object.entries(documents)) device.storage.set(key, JSON.stringify(document));
+}
+
 beforeEach(() => {
-  for (const [key, document] of Object.entries(format1)) device.storage.set(key, JSON.stringify(document));
+  store(format1);
   server.publish({
     spots: SPOTS,
     notices: [aNotice('Coffee', { type: 'coupon', oneTimeUse: true })],
@@ -26,6 +31,14 @@ test("user data in format 1 opens whole, and the guest sees only the guest's", a
   expect(readMarks.useStore.getState().value).toEqual(format1['user:noticeReads'].value);
   expectText('Pier');
   expect(screen.queryByText('海のベンチ')).toBeNull();
+});
+
+test("format 1's optional fields open whole", async () => {
+  store(withOptionalFields);
+  server.fail('POST /redemptions', 'unreachable');
+  await launchApp('favorites');
+  expect(libraryDocument.useStore.getState().value).toEqual(withOptionalFields['user:library'].value);
+  expect(redemptionsDocument.useStore.getState().value).toEqual(withOptionalFields['user:redemptions'].value);
 });
 
 test('an account in format 1 shows its library and its used coupon, and sends what was queued', async () => {
