@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { requestForegroundPermissionsAsync } from 'expo-location';
-import { ScrollView } from 'react-native';
+import { BackHandler, Platform, ScrollView } from 'react-native';
 import { comeBack, launchApp, moveTo, openLink, openTab, restartApp, tap, wait } from './app';
 import { openRow, pickChip, rowNames, scrollList, search } from './browse';
 import { device } from './device';
@@ -207,4 +207,27 @@ test('a tile on Home counts its spots and opens them afresh each time', async ()
   await openTab('Home');
   await tap('Shops, 3 places');
   expect(rowNames()).toEqual(['Bakery', 'Noodles', 'Florist']);
+});
+
+test("Android's Back lowers a full list to show the map, and only then leaves", async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const handlers = new Set<() => unknown>();
+  const listening = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  });
+  const pressBack = async () => {
+    await act(async () => [...handlers].reverse().some((handler) => handler()));
+    await wait();
+  };
+  server.publish({ spots: TOWN });
+  await launchApp();
+  await openTab('Map');
+  await tap('Show more of the list');
+  await pressBack();
+  expect(screen.getByRole('button', { name: 'Show more of the list' })).toBeOnTheScreen();
+  await pressBack();
+  expect(screen.getByRole('tab', { name: /^Home/ })).toBeSelected();
+  listening.mockRestore();
+  platform.restore();
 });

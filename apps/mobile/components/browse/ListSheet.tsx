@@ -5,6 +5,7 @@ import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue } from 
 import { scheduleOnRN } from 'react-native-worklets';
 import { OfflineBar } from '@/components/OfflineBar';
 import { radius, shadow } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import type { BrowseResults } from '@/hooks/useBrowseResults';
 import type { ListActivity } from '@/hooks/useSteadyOrigin';
 import { useColors } from '@/hooks/useTheme';
@@ -22,6 +23,8 @@ interface ListSheetProps {
 /** It never changes: the library takes a new `index` as already reached, during its render, and omits `onChange`. */
 const FIRST_INDEX = SHEET_STOPS.indexOf('half');
 
+const showMap = (): void => moveSheet('half');
+
 /**
  * Only the handle drags the sheet, so the list scrolls at every height. The library lays its content out at
  * full height, partly below the screen; the list is cut to what shows, or its last rows could not be reached.
@@ -32,6 +35,8 @@ export function ListSheet({ results, activity, heights, screenHeight }: ListShee
   const [reached, setReached] = useState<SheetStop>('half');
   const { peek, half, full } = heights;
   const snapPoints = useMemo(() => [peek, half, full], [peek, half, full]);
+
+  useAndroidBack(wanted === 'full' ? showMap : undefined);
 
   const top = useSharedValue(screenHeight);
   const resting = wanted === 'full' ? full : half;
