@@ -19,11 +19,15 @@ export interface ServiceOptions extends Pick<Services, 'env' | 'say'> {
   dataDir: string;
 }
 
-export async function openServices({ cityDir, dataDir, env, say }: ServiceOptions): Promise<Services> {
+export async function openServices({
+  cityDir,
+  dataDir,
+  env,
+  say,
+}: ServiceOptions): Promise<Services & { isNew: boolean }> {
   const folder = await readCityFolder(cityDir);
   await prepareDataDir(dataDir);
   const db = await openDatabase({ dataDir, url: env.DATABASE_URL, city: folder.city });
   const services = { folder, dataDir, db, env, say };
-  await seedCity(services);
-  return services;
+  return { ...services, isNew: await seedCity(services) };
 }

@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 import { Command } from 'commander';
 import { CommandError } from '../errors';
 import { PACKAGE_ROOT } from '../paths';
-import { type CityOptions, toServiceOptions, withCityOptions } from './cityOptions';
+import { type CityOptions, withCityOptions } from './cityOptions';
 
 const APP_DIR = join(PACKAGE_ROOT, 'apps', 'mobile');
 
@@ -14,9 +14,9 @@ export const bundleCommand = withCityOptions(new Command('bundle'))
     if (!out && !existsSync(APP_DIR))
       throw new CommandError("The app's source is not here. Give --out its apps/mobile/.city folder.");
     const outDir = resolve(out ?? join(APP_DIR, '.city'));
-    const { openServices } = await import('../services');
+    const { openCity } = await import('./openCity');
     const { writeBundle } = await import('../basemap/writeBundle');
-    const services = await openServices(await toServiceOptions(options));
+    const services = await openCity(options);
     const shelters = await writeBundle(services, outDir).finally(() => services.db.destroy());
     console.log(`Wrote the map of ${services.folder.city.name.ja} and ${shelters} shelters to ${outDir}`);
   });

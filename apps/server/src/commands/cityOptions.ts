@@ -9,6 +9,9 @@ export interface CityOptions {
   data?: string;
 }
 
+/** A slip in `--data` makes a second database, which a command would otherwise work on unnoticed. */
+export const IF_ANOTHER = 'If you meant another, give the --data and DATABASE_URL that the server runs with.';
+
 export function withCityOptions(command: Command): Command {
   return command
     .option('--city <dir>', 'the city folder (default: the sample city)')

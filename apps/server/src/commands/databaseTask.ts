@@ -9,12 +9,12 @@ export async function runDatabaseTask(
   options: CityOptions,
   task: (database: DatabaseOptions, name: string) => Promise<void>,
 ): Promise<void> {
-  const { sqlitePath } = await import('../db/database');
+  const { databaseName } = await import('../db/database');
   const { cityDir, dataDir, env } = await toServiceOptions(options);
   const { city } = await readCityFolder(cityDir);
   const database = { dataDir, url: env.DATABASE_URL, city };
   try {
-    await task(database, database.url ? 'the PostgreSQL database' : sqlitePath(dataDir));
+    await task(database, databaseName(database));
   } catch (error) {
     if (error instanceof CommandError) throw error;
     throw new CommandError(

@@ -6,7 +6,7 @@ import type * as z from 'zod';
 import type * as Editors from '../admin/editors';
 import type { Database } from '../db/database';
 import { CommandError } from '../errors';
-import { type CityOptions, toServiceOptions, withCityOptions } from './cityOptions';
+import { type CityOptions, withCityOptions } from './cityOptions';
 
 function checked(schema: z.ZodType<string>, value: string): string {
   const { data, error } = schema.safeParse(value);
@@ -31,8 +31,8 @@ async function withEditors<T>(
   options: CityOptions,
   work: (editors: typeof Editors, db: Database) => Promise<T>,
 ): Promise<T> {
-  const [editors, { openServices }] = await Promise.all([import('../admin/editors'), import('../services')]);
-  const { db } = await openServices(await toServiceOptions(options));
+  const [editors, { openCity }] = await Promise.all([import('../admin/editors'), import('./openCity')]);
+  const { db } = await openCity(options);
   return work(editors, db).finally(() => db.destroy());
 }
 

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { Command } from 'commander';
-import { type CityOptions, withCityOptions } from './cityOptions';
+import { type CityOptions, IF_ANOTHER, withCityOptions } from './cityOptions';
 import { runDatabaseTask } from './databaseTask';
 
 export const restoreCommand = withCityOptions(new Command('restore'))
@@ -11,10 +11,6 @@ export const restoreCommand = withCityOptions(new Command('restore'))
     await runDatabaseTask('restore', options, async (database, name) => {
       const kept = await restore(database, resolve(file));
       console.log(`Restored ${resolve(file)} into ${name}. Phones will sync afresh.`);
-      console.log(
-        kept
-          ? `What it replaced is kept in ${kept}`
-          : 'That database was new. If you meant another, give the --data and DATABASE_URL that the server runs with.',
-      );
+      console.log(kept ? `What it replaced is kept in ${kept}` : `That database was new. ${IF_ANOTHER}`);
     });
   });

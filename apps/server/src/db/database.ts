@@ -20,6 +20,10 @@ export interface DatabaseOptions {
 
 export const sqlitePath = (dataDir: string): string => join(dataDir, 'city.db');
 
+/** For messages. It never gives the address, which may hold a password. */
+export const databaseName = ({ dataDir, url }: Omit<DatabaseOptions, 'city'>): string =>
+  url ? 'the PostgreSQL database' : sqlitePath(dataDir);
+
 export const connectSqlite = (path: string): Database => new Kysely<Tables>({ dialect: sqliteDialect(path) });
 
 export async function connectPostgres(url: string): Promise<Database> {

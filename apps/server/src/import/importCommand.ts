@@ -1,8 +1,8 @@
 import type { ImportReport } from '@city-guide/core/admin';
 import type { Category } from '@city-guide/core/wire';
-import { type CityOptions, toServiceOptions } from '../commands/cityOptions';
+import type { CityOptions } from '../commands/cityOptions';
+import { openCity } from '../commands/openCity';
 import { ApiError, CommandError } from '../errors';
-import { openServices } from '../services';
 import { applyImport, previewImport, readImportFile } from './importFile';
 import type { ImportPlan } from './plan';
 import { toReport } from './report';
@@ -56,7 +56,7 @@ function print(plan: ImportPlan, options: ImportOptions): void {
 export async function runImport(fileName: string, options: ImportOptions): Promise<void> {
   const bytes = await readImportFile(fileName);
   const needsCity = !options.dryRun || options.city !== undefined || options.data !== undefined;
-  const services = needsCity ? await openServices(await toServiceOptions(options)) : undefined;
+  const services = needsCity ? await openCity(options) : undefined;
   try {
     const plan = await previewImport(services?.db, bytes, {
       fileName,

@@ -10,9 +10,14 @@ const SEEDED = 'seeded';
 /**
  * Fills a new database from the city's folder. The mark is set in the same transaction as the content, so a
  * failed start leaves the database new, and a second instance waits for the first and then adds nothing.
+ * Says whether the database was new.
  */
-export async function seedCity({ db, folder, say }: Pick<Services, 'db' | 'folder' | 'say'>): Promise<void> {
-  if (await readMeta(db, SEEDED)) return;
+export async function seedCity({
+  db,
+  folder,
+  say,
+}: Pick<Services, 'db' | 'folder' | 'say'>): Promise<boolean> {
+  if (await readMeta(db, SEEDED)) return false;
   // Loaded here, since only a first start needs their libraries.
   const [{ importFile }, { readOsm }] = await Promise.all([
     import('../import/importFile'),
@@ -28,4 +33,5 @@ export async function seedCity({ db, folder, say }: Pick<Services, 'db' | 'folde
     if (contentFile) await seedContent(trx, contentFile, city);
     for (const { file, category } of seed) await importFile({ db: trx, folder, say }, file, category);
   });
+  return true;
 }

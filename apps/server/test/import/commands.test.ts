@@ -55,3 +55,19 @@ it('editor add takes the password from standard input, and has no default', () =
   expect(add('correct horse\n').status).toBe(0);
   expect(run(['editor', 'list', ...IN_CITY]).stdout).toBe('clerk@example.org\n');
 });
+
+it.each([
+  ['editor', 'list'],
+  ['import', 'typed.csv', '--category', 'shop'],
+  ['bundle', '--out', 'bundled'],
+])('%s names the new database that a mistyped --data makes, once', (...args) => {
+  writeFileSync(join(dir, 'typed.csv'), lines('name,lat,lng', 'A,33.5,138'));
+  const again = () => run([...args, '--city', EMPTY_CITY, '--data', `dta-${args[0]}`]);
+  expect(again()).toMatchObject({
+    status: 0,
+    stderr: expect.stringContaining(
+      `${join(`dta-${args[0]}`, 'city.db')}, which was new. If you meant another`,
+    ),
+  });
+  expect(again()).toMatchObject({ status: 0, stderr: expect.not.stringContaining('was new') });
+});
